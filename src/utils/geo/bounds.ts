@@ -1,0 +1,18 @@
+import CheapRuler from 'cheap-ruler';
+import { toPosition, type Bounds, type Point, type Position } from './point';
+
+export function boundsAround(centre: Point, radiusKm: number): Bounds {
+  return new CheapRuler(centre.lat).bufferPoint(toPosition(centre), radiusKm);
+}
+
+export function boundsOf(positions: Position[]): Bounds {
+  return positions.reduce<Bounds>(
+    ([west, south, east, north], [lon, lat]) => [
+      Math.min(west, lon),
+      Math.min(south, lat),
+      Math.max(east, lon),
+      Math.max(north, lat),
+    ],
+    [Infinity, Infinity, -Infinity, -Infinity],
+  );
+}

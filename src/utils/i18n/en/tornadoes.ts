@@ -1,0 +1,5 @@
+export const tornadoes = {
+  near: 'Near {{place}}',
+  rated: 'Rated {{rating}}',
+  unrated: 'Unrated',
+} as const;

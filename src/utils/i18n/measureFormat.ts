@@ -1,0 +1,57 @@
+import { celsiusToFahrenheit, KM_PER_MILE, KMH_PER_MS, METRES_PER_YARD, type Units } from '../units/units';
+import type { Translate } from './createI18n';
+import type { units as unitWords } from './en/units';
+
+/** A measurement, in parts for a stat ("13.9", "mi"), whole, and in words for a voice. */
+export interface Quantity {
+  value: string;
+  unit: string;
+  text: string;
+  spoken: string;
+}
+
+export interface MeasureFormat {
+  /** "1,900" */
+  number: (value: number, decimals?: number) => string;
+  /** "78°" */
+  temperature: (celsius: number) => string;
+  speed: (metresPerSecond: number) => Quantity;
+  /** Miles or kilometres. */
+  distance: (km: number, decimals?: number) => Quantity;
+  /** Yards or metres. */
+  width: (metres: number) => Quantity;
+}
+
+const numberFormats: Intl.NumberFormat[] = [];
+
+function number(value: number, decimals = 0): string {
+  const format = (numberFormats[decimals] ??= new Intl.NumberFormat('en-US', {
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+  }));
+  const rounded = Number(value.toFixed(decimals));
+  return (rounded < 0 ? '−' : '') + format.format(Math.abs(rounded));
+}
+
+export function createMeasureFormat(t: Translate, { tempUnit, windUnit }: Units): MeasureFormat {
+  const isMetric = windUnit === 'kmh';
+
+  function quantity(amount: number, key: keyof typeof unitWords.symbol, decimals = 0): Quantity {
+    const value = number(amount, decimals);
+    const unit = t(`units:symbol.${key}`);
+    const spoken = t(`units:spoken.${key}`, { value, count: Number(amount.toFixed(decimals)) });
+    return { value, unit, text: `${value} ${unit}`, spoken };
+  }
+
+  return {
+    number,
+    temperature: celsius => `${number(tempUnit === 'C' ? celsius : celsiusToFahrenheit(celsius))}°`,
+    speed: metresPerSecond => {
+      const kmh = metresPerSecond * KMH_PER_MS;
+      return isMetric ? quantity(kmh, 'kmh') : quantity(kmh / KM_PER_MILE, 'mph');
+    },
+    distance: (km, decimals) =>
+      isMetric ? quantity(km, 'km', decimals) : quantity(km / KM_PER_MILE, 'mi', decimals),
+    width: metres => (isMetric ? quantity(metres, 'm') : quantity(metres / METRES_PER_YARD, 'yd')),
+  };
+}

@@ -1,0 +1,85 @@
+import { MINUTE_MS } from '../time/durations';
+import { wallClock, zoneRuleAt } from '../time/zones';
+import type { Translate } from './createI18n';
+
+const DATE_STYLES = {
+  /** Apr 27, 2011 */
+  medium: { year: 'numeric', month: 'short', day: 'numeric' },
+  /** April 27, 2011 */
+  long: { year: 'numeric', month: 'long', day: 'numeric' },
+  /** Apr 27 */
+  monthDay: { month: 'short', day: 'numeric' },
+  /** April 2011 */
+  monthYear: { year: 'numeric', month: 'long' },
+  /** April */
+  month: { month: 'long' },
+  /** Wed */
+  weekday: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DateStyle = keyof typeof DATE_STYLES;
+
+/** Every instant is shown in the zone of its place or event, never in the device's. */
+export interface TimeFormat {
+  /** "2:56 pm" or "14:56", as the device has it. */
+  time: (timeMs: number, timeZone: string) => string;
+  /** "2:56 pm CDT" */
+  zonedTime: (timeMs: number, timeZone: string) => string;
+  /** "14:56" on every device. */
+  time24: (timeMs: number, timeZone: string) => string;
+  /** "2 pm" or "14:00" */
+  hour: (timeMs: number, timeZone: string) => string;
+  /** "CDT" */
+  zone: (timeMs: number, timeZone: string) => string;
+  date: (timeMs: number, timeZone: string, style?: DateStyle) => string;
+  /** A calendar day given as YYYY-MM-DD. */
+  day: (isoDay: string, style?: DateStyle) => string;
+  /** "39 min", "4 h 18 min" or "2 d 3 h", rounded up to the minute. */
+  duration: (durationMs: number) => string;
+}
+
+const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+
+function formatDate(wall: Date, style: DateStyle = 'medium'): string {
+  dateFormats[style] ??= new Intl.DateTimeFormat('en-US', { ...DATE_STYLES[style], timeZone: 'UTC' });
+  return dateFormats[style].format(wall);
+}
+
+function time24(timeMs: number, timeZone: string): string {
+  return wallClock(timeMs, timeZone).toISOString().slice(11, 16);
+}
+
+function zone(timeMs: number, timeZone: string): string {
+  return zoneRuleAt(timeMs, timeZone).abbreviation;
+}
+
+export function createTimeFormat(t: Translate, uses24HourClock: boolean): TimeFormat {
+  function clock(timeMs: number, timeZone: string, showsMinutes: boolean): string {
+    const text = time24(timeMs, timeZone);
+    if (uses24HourClock) return showsMinutes ? text : `${text.slice(0, 2)}:00`;
+    const hour = Number(text.slice(0, 2));
+    const time = `${hour % 12 || 12}${showsMinutes ? text.slice(2) : ''}`;
+    return t(hour < 12 ? 'units:clock.am' : 'units:clock.pm', { time });
+  }
+
+  return {
+    time: (timeMs, timeZone) => clock(timeMs, timeZone, true),
+    zonedTime: (timeMs, timeZone) => `${clock(timeMs, timeZone, true)} ${zone(timeMs, timeZone)}`,
+    time24,
+    hour: (timeMs, timeZone) => clock(timeMs, timeZone, false),
+    zone,
+    date: (timeMs, timeZone, style) => formatDate(wallClock(timeMs, timeZone), style),
+    day: (isoDay, style) => formatDate(new Date(isoDay), style),
+    duration: durationMs => {
+      const totalMinutes = Math.ceil(durationMs / MINUTE_MS);
+      const hours = Math.floor(totalMinutes / 60);
+      const minutes = totalMinutes % 60;
+      if (hours >= 48)
+        return t('units:duration.daysHours', { days: Math.floor(hours / 24), hours: hours % 24 });
+      if (hours === 0) return t('units:duration.minutes', { minutes });
+      return minutes === 0
+        ? t('units:duration.hours', { hours })
+        : t('units:duration.hoursMinutes', { hours, minutes });
+    },
+  };
+}

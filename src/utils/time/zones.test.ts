@@ -1,0 +1,22 @@
+import moment from 'moment-timezone';
+import { DAY_MS, MINUTE_MS } from './durations';
+import { localDay, zoneRuleAt } from './zones';
+
+test('agrees with current tzdata in every U.S. and Canadian zone, whatever the device carries', () => {
+  const zones = ['US', 'CA', 'PR'].flatMap(country => moment.tz.zonesForCountry(country));
+  for (const zone of [...zones, 'America/Yellowknife']) {
+    for (let timeMs = Date.UTC(2025, 0, 1); timeMs < Date.UTC(2029, 0, 1); timeMs += 17.3 * DAY_MS) {
+      const offsetMinutes = zoneRuleAt(timeMs, zone).offsetMs / MINUTE_MS;
+      expect([zone, timeMs, offsetMinutes]).toEqual([zone, timeMs, moment.tz(timeMs, zone).utcOffset()]);
+    }
+  }
+});
+
+test('an evening tornado keeps its local day', () => {
+  expect(localDay(Date.parse('2021-12-11T02:54Z'), 'America/Chicago')).toBe('2021-12-10');
+  expect(localDay(Date.parse('1955-05-26T04:15:30.5Z'), 'America/Chicago')).toBe('1955-05-25');
+});
+
+test('the minute after midnight belongs to the new day', () => {
+  expect(localDay(Date.parse('2013-05-21T05:01Z'), 'America/Chicago')).toBe('2013-05-21');
+});

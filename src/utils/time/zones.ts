@@ -1,0 +1,71 @@
+import { HOUR_MS, SECOND_MS } from './durations';
+
+interface FrozenZone {
+  sinceMs: number;
+  offsetHours: number;
+}
+
+/**
+ * Zones that stopped changing their clocks in November 2026 (tzdata 2026f). A phone with older
+ * zone data would show every warning there an hour off, so these are not left to `Intl`.
+ */
+const FROZEN_ZONES: Partial<Record<string, FrozenZone>> = {
+  'America/Vancouver': { sinceMs: Date.UTC(2026, 10, 1, 9), offsetHours: -7 },
+  'America/Edmonton': { sinceMs: Date.UTC(2026, 10, 1, 8), offsetHours: -6 },
+  'America/Yellowknife': { sinceMs: Date.UTC(2026, 10, 1, 8), offsetHours: -6 },
+  'America/Inuvik': { sinceMs: Date.UTC(2026, 10, 1, 8), offsetHours: -6 },
+  'America/Winnipeg': { sinceMs: Date.UTC(2026, 10, 1, 7), offsetHours: -5 },
+};
+
+export interface ZoneRule {
+  offsetMs: number;
+  /** "CDT", or "UTC−7" where no abbreviation is settled. */
+  abbreviation: string;
+}
+
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+/** Prints "5/20/2013, 14:56:00 CDT". Making a formatter is slow, so each is kept. */
+function formatterFor(timeZone: string): Intl.DateTimeFormat {
+  let formatter = formatters.get(timeZone);
+  if (formatter === undefined) {
+    formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      timeZoneName: 'short',
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      second: 'numeric',
+    });
+    formatters.set(timeZone, formatter);
+  }
+  return formatter;
+}
+
+export function zoneRuleAt(timeMs: number, timeZone: string): ZoneRule {
+  const frozen = FROZEN_ZONES[timeZone];
+  if (frozen !== undefined && timeMs >= frozen.sinceMs) {
+    return { offsetMs: frozen.offsetHours * HOUR_MS, abbreviation: `UTC−${-frozen.offsetHours}` };
+  }
+  const text = formatterFor(timeZone).format(timeMs);
+  const [month = 1, day, year = 0, hour = 0, minute, second] = text.split(/\D+/).map(Number);
+  // Some engines print midnight as hour 24.
+  const wallMs = Date.UTC(year, month - 1, day, hour % 24, minute, second);
+  return {
+    offsetMs: wallMs - Math.floor(timeMs / SECOND_MS) * SECOND_MS,
+    abbreviation: text.slice(text.lastIndexOf(' ') + 1),
+  };
+}
+
+/** A date whose UTC fields read what the clocks in the zone showed at that instant. */
+export function wallClock(timeMs: number, timeZone: string): Date {
+  return new Date(timeMs + zoneRuleAt(timeMs, timeZone).offsetMs);
+}
+
+/** The calendar day in the zone, as YYYY-MM-DD. */
+export function localDay(timeMs: number, timeZone: string): string {
+  return wallClock(timeMs, timeZone).toISOString().slice(0, 10);
+}

@@ -1,0 +1,3 @@
+import type { ThunkServices, WatchedStore } from './thunk';
+
+export function syncSurfaces(_store: WatchedStore, _services: ThunkServices): void {}

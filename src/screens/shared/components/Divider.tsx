@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { themedStyles } from '../theme/theme';
+
+export function Divider(): ReactNode {
+  return <View style={useStyles().line} />;
+}
+
+const useStyles = themedStyles(({ colors }) => ({ line: { height: 1, backgroundColor: colors.divider } }));

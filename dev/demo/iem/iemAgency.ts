@@ -1,0 +1,3 @@
+import type { DemoAgency } from '../scenario';
+
+export const iemAgency: DemoAgency = () => undefined;

@@ -1,0 +1,90 @@
+import { toPoint } from '../../../src/utils/geo/point';
+import { RATING_LEVELS, ratingLevel, type RatingLevel } from '../../../src/utils/tornadoes/rating';
+import type { FootprintBand } from '../../../src/utils/tornadoes/tornado';
+import { centerline } from './centerline';
+import { matchLines } from './matchLines';
+import { matchOutlines } from './matchOutlines';
+import { indexTornadoes } from './nearbyTornadoes';
+import { parseSurveys } from './parseSurveys';
+import { endsOf } from './pathMeasures';
+import { simplifyFootprint, simplifyLine } from './simplifyShapes';
+import { surveyedTrack, type SurveyedTrack } from './surveyedTrack';
+import type { Surveyable, SurveyFile, SurveyOutline } from './surveyShape';
+
+const TRACK_TOLERANCE_M = 10;
+const FOOTPRINT_TOLERANCE_M = 8;
+
+/** Weakest first, since stronger bands lie on top. An unrated outline is kept only where there is no other. */
+function toBands(outlines: SurveyOutline[]): FootprintBand[] {
+  const levels = outlines.every(({ level }) => level === null) ? [null] : RATING_LEVELS;
+  return levels
+    .map(level => ({
+      level,
+      area: outlines.flatMap(outline => (outline.level === level ? outline.area : [])),
+    }))
+    .filter(band => band.area.length > 0);
+}
+
+/** A survey's ratings are preliminary, so none may exceed the tornado's final one. */
+function capLevel(outline: SurveyOutline, top: RatingLevel | null): SurveyOutline {
+  return top !== null && outline.level !== null && outline.level > top ? { ...outline, level: top } : outline;
+}
+
+function footprintFields(outlines: SurveyOutline[], { start, end, rating }: Surveyable): Partial<Surveyable> {
+  const bands = toBands(outlines.map(outline => capLevel(outline, ratingLevel(rating))));
+  const path =
+    end &&
+    centerline(
+      bands.flatMap(band => band.area),
+      start,
+      end,
+    );
+  return {
+    footprintGeo: simplifyFootprint(bands, FOOTPRINT_TOLERANCE_M),
+    shapeSource: outlines[0]?.source,
+    ...(path && { trackQuality: 'centerline', trackGeo: simplifyLine(path, TRACK_TOLERANCE_M) }),
+  };
+}
+
+function trackFields({ path, isExtended }: SurveyedTrack, { end }: Surveyable): Partial<Surveyable> {
+  // A line of two vertices says no more than the recorded ends do.
+  if (path.length === 2) return {};
+  const trackGeo = simplifyLine(path, TRACK_TOLERANCE_M);
+  return {
+    trackGeo,
+    trackQuality: isExtended ? 'centerline' : 'surveyed',
+    shapeSource: 'nwsSurvey',
+    end: end ?? toPoint(endsOf(trackGeo)[1]),
+  };
+}
+
+/** Gives U.S. tornadoes their surveyed tracks and footprints, and counts the shapes left out, by reason. */
+export function attachSurveys<Tornado extends Surveyable>(
+  events: Tornado[],
+  files: SurveyFile[],
+): { events: Tornado[]; skipped: Record<string, number> } {
+  const { lines, outlines, skipped } = parseSurveys(files);
+  const findTornadoes = indexTornadoes(events.filter(event => event.country === 'US'));
+
+  const linesOf = matchLines(lines, findTornadoes);
+  const tracks = new Map(
+    [...linesOf].map(([event, own]) => [
+      event,
+      surveyedTrack(
+        own.map(line => line.path),
+        event,
+      ),
+    ]),
+  );
+  const outlinesOf = matchOutlines(outlines, findTornadoes, event => tracks.get(event)?.path);
+  const matchedCount = [...linesOf.values(), ...outlinesOf.values()].flat().length;
+
+  return {
+    events: events.map(event => {
+      const [own, track] = [outlinesOf.get(event), tracks.get(event)];
+      if (!own && !track) return event;
+      return { ...event, ...(own && footprintFields(own, event)), ...(track && trackFields(track, event)) };
+    }),
+    skipped: { ...skipped, 'no tornado on record': lines.length + outlines.length - matchedCount },
+  };
+}

@@ -1,0 +1,72 @@
+import * as v from 'valibot';
+import { areaSchema } from '../../../src/api/providers/wireSchemas';
+import { RATING_LEVELS, type RatingLevel } from '../../../src/utils/tornadoes/rating';
+import { factsSchemaFor } from './surveyFacts';
+import { readSurveyPage } from './surveyPage';
+import type { SurveyFile, SurveyLine, SurveyOutline } from './surveyShape';
+
+const OTHER_STORMS = /^(TSTM|Tropical)/i;
+
+const path = v.pipe(v.array(v.tuple([v.number(), v.number()])), v.minLength(2));
+
+const pathsSchema = v.pipe(
+  v.variant('type', [
+    v.object({ type: v.literal('LineString'), coordinates: path }),
+    v.object({ type: v.literal('MultiLineString'), coordinates: v.array(path) }),
+  ]),
+  v.transform(shape => (shape.type === 'LineString' ? [shape.coordinates] : shape.coordinates)),
+);
+
+/** Null for a geometry that is missing or empty, as some hundreds are. */
+const shapeSchema = v.fallback(
+  v.nullable(
+    v.union([
+      v.pipe(
+        pathsSchema,
+        v.nonEmpty(),
+        v.transform(paths => ({ paths })),
+      ),
+      v.pipe(
+        areaSchema,
+        v.nonEmpty(),
+        v.transform(area => ({ area })),
+      ),
+    ]),
+  ),
+  null,
+);
+
+interface Surveys {
+  lines: SurveyLine[];
+  outlines: SurveyOutline[];
+  /** How many features were left out, by reason. */
+  skipped: Record<string, number>;
+}
+
+/** "EF3+" counts as 3. "EFU", "UNKNOWN" and "N/A" are unrated. */
+function levelOf(label: string | null): RatingLevel | null {
+  return RATING_LEVELS[Number(label?.match(/^E?F(\d)/)?.[1])] ?? null;
+}
+
+export function parseSurveys(files: SurveyFile[]): Surveys {
+  const lines: SurveyLine[] = [];
+  const outlines: SurveyOutline[] = [];
+  const skipped = { 'not a tornado': 0, 'no shape': 0, 'no date': 0, repeated: 0 };
+  const seen = new Set<string>();
+
+  for (const file of files) {
+    const featureSchema = v.object({ geometry: shapeSchema, properties: factsSchemaFor(file.name) });
+    for (const { geometry, properties } of readSurveyPage(file, featureSchema).features) {
+      const { id, timeMs, label, source } = properties;
+      const identity = JSON.stringify([timeMs, label, geometry]);
+      if (OTHER_STORMS.test(label ?? '')) skipped['not a tornado']++;
+      else if (geometry === null) skipped['no shape']++;
+      else if (timeMs === null) skipped['no date']++;
+      else if (seen.has(identity)) skipped.repeated++;
+      else if ('area' in geometry) outlines.push({ id, timeMs, level: levelOf(label), source, ...geometry });
+      else lines.push(...geometry.paths.map(part => ({ id, timeMs, path: part })));
+      seen.add(identity);
+    }
+  }
+  return { lines, outlines, skipped };
+}

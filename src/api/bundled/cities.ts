@@ -1,12 +1,76 @@
-import type { Point } from '../../utils/geo/point';
-import type { Locality } from '../../utils/places/place';
+import { isInsideArea } from '../../utils/geo/area';
+import { boundsAround } from '../../utils/geo/bounds';
+import { distanceKm } from '../../utils/geo/distance';
+import type { Bounds, Point } from '../../utils/geo/point';
+import { readCityQuery } from '../../utils/places/cityQuery';
+import { decodeCity, type Borders, type CityIndex } from '../../utils/places/cityTable';
+import { searchNameIndex } from '../../utils/places/nameIndex';
+import { namePoint } from '../../utils/places/namePoint';
+import { COUNTRIES, type City, type Locality } from '../../utils/places/place';
 import type { Assets } from '../ports';
 
+/** The last reaches a town from the top of the Arctic. */
+const LOCATE_RADII_KM = [20, 80, 300, 1500];
+/** The border outline puts a few riverside towns on the wrong bank, so in a town's center the table wins. */
+const TOWN_CENTER_KM = 0.4;
+
 export interface Cities {
-  /** Names any point after its nearest town, keeping its position. Null outside the U.S. and Canada. */
+  /** Up to ten suggestions: exact names first, then the biggest places. */
+  search(text: string): Promise<City[]>;
+  /** Names any point after a nearby town, keeping its position. Null outside the U.S. and Canada. */
   locate(point: Point): Promise<Locality | null>;
+  /** The towns in a box, biggest first, without neighborhoods. */
+  within(bounds: Bounds): Promise<City[]>;
 }
 
-export function createCities(_assets: Assets): Cities {
-  return { locate: () => Promise.reject(new Error('unwritten')) };
+const overlap = (a: Bounds, b: Bounds): boolean =>
+  a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+
+export function createCities(assets: Assets): Cities {
+  const decoded = new Map<string, unknown>();
+
+  async function read<T>(piece: string, decode: (text: string) => T): Promise<T> {
+    if (!decoded.has(piece)) decoded.set(piece, decode(await assets.read(`cities/${piece}`)));
+    return decoded.get(piece) as T;
+  }
+
+  const readIndex = (): Promise<CityIndex> => read('index', text => JSON.parse(text) as CityIndex);
+  const readBorders = (): Promise<Borders> => read('borders', text => JSON.parse(text) as Borders);
+
+  async function search(text: string): Promise<City[]> {
+    const readings = readCityQuery(text);
+    if (readings === null) return [];
+    const initial = readings.nameOnly.key.charAt(0);
+    const [index, names] = await Promise.all([readIndex(), read(`names-${initial}`, String)]);
+    return searchNameIndex(names, readings).map(row => decodeCity(row, index.timeZones));
+  }
+
+  async function within(bounds: Bounds): Promise<City[]> {
+    const { areas, timeZones } = await readIndex();
+    const decode = (text: string): City[] => text.split('\n').map(row => decodeCity(row, timeZones));
+    const pieces = areas.flatMap((area, at) => (overlap(area, bounds) ? [read(`area-${at}`, decode)] : []));
+    return (await Promise.all(pieces))
+      .flat()
+      .filter(({ lat, lon }) => overlap([lon, lat, lon, lat], bounds))
+      .sort((a, b) => (b.population ?? 0) - (a.population ?? 0));
+  }
+
+  async function around(point: Point, radiusKm: number): Promise<City[]> {
+    // The western Aleutians lie across the date line from every town.
+    const center = { lat: point.lat, lon: point.lon > 0 ? point.lon - 360 : point.lon };
+    return (await within(boundsAround(center, radiusKm))).filter(town => distanceKm(point, town) <= radiusKm);
+  }
+
+  async function locate(point: Point): Promise<Locality | null> {
+    const [borders, here] = await Promise.all([readBorders(), around(point, TOWN_CENTER_KM)]);
+    const country = COUNTRIES.find(code => isInsideArea(point, borders[code]));
+    if (here.length > 0 || country === undefined) return namePoint(point, here);
+    for (const radiusKm of LOCATE_RADII_KM) {
+      const towns = (await around(point, radiusKm)).filter(town => town.country === country);
+      if (towns.length > 0) return namePoint(point, towns);
+    }
+    return null;
+  }
+
+  return { search, locate, within };
 }

@@ -1,0 +1,27 @@
+const ABBREVIATED_WORDS = [
+  { pattern: /\b(sainte?|ste?)(?=[ .-])/gi, full: 'saint', others: ['st', 'sainte', 'ste'] },
+  { pattern: /\b(fort|ft)(?=[ .-])/gi, full: 'fort', others: ['ft'] },
+  { pattern: /\b(mount|mt)(?=[ .-])/gi, full: 'mount', others: ['mt'] },
+];
+
+/** What people call these cities, which would otherwise find nothing or a hamlet of that very name. */
+const COMMON_NAMES = new Map([
+  ['New York City', ['New York', 'NYC']],
+  ['Oklahoma City', ['Oklahoma', 'OKC']],
+  ['Kansas City', ['Kansas']],
+  ['Salt Lake City', ['Salt Lake']],
+  ['Québec', ['Quebec City']],
+]);
+
+/** "saint. Louis" for "St. Louis": one spelling by which to compare names. */
+export function inFull(name: string): string {
+  return ABBREVIATED_WORDS.reduce((text, { pattern, full }) => text.replace(pattern, full), name);
+}
+
+/** Every way that someone may write a name. Some may repeat. */
+export function spellings(name: string): string[] {
+  const respelled = ABBREVIATED_WORDS.filter(({ pattern }) => name.search(pattern) >= 0).flatMap(
+    ({ pattern, full, others }) => [full, ...others].map(word => name.replace(pattern, word)),
+  );
+  return [name, ...respelled, ...(COMMON_NAMES.get(name) ?? [])];
+}

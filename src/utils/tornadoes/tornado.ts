@@ -9,7 +9,7 @@ export type TornadoSource = (typeof TORNADO_SOURCES)[number];
 export type TrackQuality = (typeof TRACK_QUALITIES)[number];
 
 /** Who drew the track or the footprint. */
-export type ShapeSource = 'nwsSurvey' | 'unofficialSurvey' | 'countySegments' | 'eccc' | 'ntp';
+export type ShapeSource = 'nwsSurvey' | 'unofficialSurvey' | 'countySegments';
 
 /** The plain facts of one tornado: a row of the catalogue. Null means not on record. */
 export interface TornadoRecord {
@@ -25,6 +25,8 @@ export interface TornadoRecord {
   isTimeKnown: boolean;
   endTimeMs: number | null;
   rating: Rating;
+  /** The agency worked the rating out years later, from the loss and the length of the path. */
+  isRatingEstimated: boolean;
   start: Point;
   /** Null when only the touchdown is on record. */
   end: Point | null;

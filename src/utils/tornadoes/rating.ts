@@ -9,3 +9,8 @@ export type Rating = `${'F' | 'EF'}${RatingLevel}` | 'EFU';
 export function ratingLevel(rating: Rating): RatingLevel | null {
   return RATING_LEVELS[Number(rating.at(-1))] ?? null;
 }
+
+/** The ratings that stand for a level on either scale. */
+export function ratingsAt(level: RatingLevel | null): Rating[] {
+  return level === null ? ['EFU'] : [`F${level}`, `EF${level}`];
+}

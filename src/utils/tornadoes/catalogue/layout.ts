@@ -1,0 +1,39 @@
+import type { Bounds } from '../../geo/point';
+import type { ArchiveManifest } from '../archiveManifest';
+
+/** A shard is one file of neighbouring tornadoes. A search skips it, or a block of it, by its bounds. */
+export const ROWS_PER_SHARD = 2048;
+export const ROWS_PER_BLOCK = 32;
+const ROWS_PER_ANNEX = 512;
+
+/** None of these can occur in a polyline, and the first two cannot in a column's codes or in JSON. */
+export const SEPARATOR = { line: '\n', field: '\t', block: ';', row: ' ', track: ',' } as const;
+
+/** A column's codes are packed into printable ASCII, which Hermes keeps at one byte a character. */
+export const BITS_PER_CHAR = 6;
+export const FIRST_CHAR_CODE = 35;
+
+/** A code stands for the entry at that place in `key`, or, if `key` is a number, for their sum. */
+export interface ColumnHeader {
+  bitsPerCode: number;
+  key: unknown[] | number;
+}
+
+export interface ShardEntry {
+  name: string;
+  rowCount: number;
+  bounds: Bounds;
+  outbreakIds: string[];
+}
+
+export interface CatalogueIndex {
+  manifest: ArchiveManifest;
+  shards: ShardEntry[];
+}
+
+/** The bulky parts of a tornado, which lie in small files beside its shard, by row number. */
+export type Annex = 'footprints' | 'narratives';
+
+export function annexName(shardName: string, row: number, annex: Annex): string {
+  return `${shardName}-${annex}-${Math.floor(row / ROWS_PER_ANNEX)}`;
+}

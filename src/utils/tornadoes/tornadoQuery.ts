@@ -1,0 +1,17 @@
+import type { Circle } from '../geo/circle';
+import type { Country } from '../places/place';
+import type { RatingLevel } from './rating';
+
+/** Each part that is set narrows the search. */
+export interface TornadoQuery {
+  /** Measured to the nearest part of the path, not to the touchdown. */
+  near?: Circle;
+  /** First and last day as YYYY-MM-DD, on the calendar of the place where the tornado struck. */
+  from?: string;
+  to?: string;
+  /** Setting either leaves out unrated tornadoes. */
+  min?: RatingLevel;
+  max?: RatingLevel;
+  country?: Country;
+  outbreakId?: string;
+}

@@ -1,4 +1,5 @@
-import { toPoint } from '../../../src/utils/geo/point';
+import { roundPoint, toPoint } from '../../../src/utils/geo/point';
+import { simplifyLine } from '../../../src/utils/geo/simplifyLine';
 import { RATING_LEVELS, ratingLevel, type RatingLevel } from '../../../src/utils/tornadoes/rating';
 import type { FootprintBand } from '../../../src/utils/tornadoes/tornado';
 import { centerline } from './centerline';
@@ -7,12 +8,13 @@ import { matchOutlines } from './matchOutlines';
 import { indexTornadoes } from './nearbyTornadoes';
 import { parseSurveys } from './parseSurveys';
 import { endsOf } from './pathMeasures';
-import { simplifyFootprint, simplifyLine } from './simplifyShapes';
+import { simplifyFootprint } from './simplifyFootprint';
 import { surveyedTrack, type SurveyedTrack } from './surveyedTrack';
 import type { Surveyable, SurveyFile, SurveyOutline } from './surveyShape';
 
 const TRACK_TOLERANCE_M = 10;
 const FOOTPRINT_TOLERANCE_M = 8;
+const RECORD_DECIMALS = 4;
 
 /** Weakest first, since stronger bands lie on top. An unrated outline is kept only where there is no other. */
 function toBands(outlines: SurveyOutline[]): FootprintBand[] {
@@ -54,7 +56,7 @@ function trackFields({ path, isExtended }: SurveyedTrack, { end }: Surveyable): 
     trackGeo,
     trackQuality: isExtended ? 'centerline' : 'surveyed',
     shapeSource: 'nwsSurvey',
-    end: end ?? toPoint(endsOf(trackGeo)[1]),
+    end: end ?? roundPoint(toPoint(endsOf(trackGeo)[1]), RECORD_DECIMALS),
   };
 }
 

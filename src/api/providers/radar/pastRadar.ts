@@ -1,0 +1,34 @@
+import { MINUTE_MS } from '../../../utils/time/durations';
+import type { TornadoRecord } from '../../../utils/tornadoes/tornado';
+import type { TileLayer } from '../../mapPorts';
+
+export const PAST_RADAR_STEP_MS = 5 * MINUTE_MS;
+
+/** Sharpest first. */
+const PRODUCTS = [
+  { name: 'N0Q', sinceMs: Date.UTC(2010, 10, 13, 16, 25) },
+  { name: 'N0R', sinceMs: Date.UTC(1995, 0, 1) },
+];
+
+/** The archive covers the lower 48 states from 1995. A tornado with no time on record has no frame to match. */
+export function hasPastRadar({
+  country,
+  start,
+  startTimeMs,
+  isTimeKnown,
+}: Pick<TornadoRecord, 'country' | 'start' | 'startTimeMs' | 'isTimeKnown'>): boolean {
+  const isInLower48 = country === 'US' && start.lat > 24 && start.lat < 50;
+  return isInLower48 && isTimeKnown && PRODUCTS.some(({ sinceMs }) => startTimeMs >= sinceMs);
+}
+
+export function pastRadarFrameMs(timeMs: number): number {
+  return Math.floor(timeMs / PAST_RADAR_STEP_MS) * PAST_RADAR_STEP_MS;
+}
+
+/** The tile templates that may hold a frame, in the order to try them. */
+export function pastRadarAddresses({ address }: TileLayer, frameMs: number): string[] {
+  const time = new Date(frameMs).toISOString().replace(/\D/g, '').slice(0, 'YYYYMMDDHHMM'.length);
+  return PRODUCTS.filter(({ sinceMs }) => frameMs >= sinceMs).map(({ name }) =>
+    address.replace('{product}', name).replace('{time}', time),
+  );
+}

@@ -1,0 +1,53 @@
+import type { ExpressionSpecification } from 'maplibre-gl';
+import { badgeLayer } from './badges';
+import type { Drawing } from './drawing';
+import { ofKind } from './features';
+
+function unlessHidden(opacity: ExpressionSpecification | number): ExpressionSpecification {
+  return ['case', ['to-boolean', ['feature-state', 'isHidden']], 0, opacity];
+}
+
+export function areaLayers(source: string): Drawing['layers'] {
+  return {
+    areaFills: [
+      {
+        id: `${source}-fills`,
+        type: 'fill',
+        source,
+        filter: ofKind('area'),
+        paint: {
+          'fill-color': ['get', 'fill'],
+          'fill-opacity': unlessHidden(['get', 'fillOpacity']),
+          'fill-antialias': false,
+        },
+      },
+      {
+        id: `${source}-hatching`,
+        type: 'fill',
+        source,
+        filter: ['has', 'pattern'],
+        paint: {
+          'fill-pattern': ['get', 'pattern'],
+          'fill-opacity': unlessHidden(1),
+          'fill-antialias': false,
+        },
+      },
+    ],
+    areaLines: [
+      {
+        id: `${source}-outlines`,
+        type: 'line',
+        source,
+        filter: ofKind('area'),
+        layout: { 'line-join': 'round' },
+        paint: {
+          'line-color': ['get', 'stroke'],
+          'line-opacity': unlessHidden(1),
+          'line-width': ['get', 'width'],
+          'line-dasharray': ['array', 'number', ['get', 'dash']],
+        },
+      },
+    ],
+    badges: [badgeLayer(source)],
+  };
+}

@@ -1,0 +1,70 @@
+import type { Feature } from 'geojson';
+import type { LayerSpecification } from 'maplibre-gl';
+import { decodePath } from '../../../../utils/geo/pathCodec';
+import { RATING_LEVELS, type RatingLevel } from '../../../../utils/tornadoes/rating';
+import type { TrackGroup } from '../../../../utils/tornadoes/trackSet';
+import { ratingColors } from '../../theme/ratingColors';
+import type { MapLook } from '../protocol';
+import { byZoom } from './byZoom';
+import { createDrawing } from './drawing';
+import { feature, geoJson, linesFeature } from './features';
+import type { Stage } from './stage';
+
+function layersOfLevel(source: string, level: RatingLevel | null, { scheme }: MapLook): LayerSpecification[] {
+  const { lineOnDark, lineOnLight, lineWidth, lineOpacity } = ratingColors(level);
+  const color = scheme === 'dark' ? lineOnDark : lineOnLight;
+  const radius = lineWidth / 2 + 0.7;
+  return [
+    {
+      id: `${source}-touchdowns-${level}`,
+      type: 'circle',
+      source,
+      filter: ['all', ['==', ['get', 'level'], level], ['==', ['geometry-type'], 'Point']],
+      paint: {
+        'circle-color': color,
+        'circle-opacity': byZoom([3, lineOpacity * 0.7], [7, lineOpacity], [10, 1]),
+        'circle-radius': byZoom([3, radius * 0.55], [7, radius * 1.2], [12, radius * 3]),
+      },
+    },
+    {
+      id: `${source}-lines-${level}`,
+      type: 'line',
+      source,
+      filter: ['all', ['==', ['get', 'level'], level], ['==', ['geometry-type'], 'LineString']],
+      layout: { 'line-cap': 'round', 'line-join': 'round' },
+      paint: {
+        'line-color': color,
+        'line-opacity': byZoom([7, lineOpacity], [10, 1]),
+        'line-width': byZoom([2, 0.25 + lineWidth * 0.14], [7, lineWidth], [12, lineWidth * 2]),
+      },
+    },
+  ];
+}
+
+/** The rating styles, strongest on top, for a source whose lines and points have a `level` property. */
+export function trackLayers(source: string, look: MapLook): LayerSpecification[] {
+  return [null, ...RATING_LEVELS].flatMap(level => layersOfLevel(source, level, look));
+}
+
+/** Two features a rating, not one a tornado, which would take twice as long to draw. */
+function featuresOf({ level, paths }: TrackGroup): Feature[] {
+  const tracks = paths.map(decodePath);
+  const touchdowns = tracks.filter(track => track.length === 1).flat();
+  const lines = tracks.filter(track => track.length > 1);
+  return [
+    feature({ type: 'MultiPoint', coordinates: touchdowns }, { level }),
+    linesFeature(lines, { level }),
+  ];
+}
+
+export function addTracks({ map, watch }: Stage): void {
+  const draw = createDrawing(map);
+  let source = geoJson([]);
+  watch(['tracks'], ({ tracks = [] }) => {
+    // With any tolerance, MapLibre leaves out the tracks that are shorter than a pixel.
+    source = geoJson(tracks.flatMap(featuresOf), { tolerance: 0, buffer: 8 });
+  });
+  watch(['tracks', 'look'], ({ tracks, look }) =>
+    draw(tracks ? { sources: { tracks: source }, layers: { tracks: trackLayers('tracks', look) } } : null),
+  );
+}

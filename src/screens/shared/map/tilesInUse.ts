@@ -1,0 +1,25 @@
+import type { TileLayer } from '../../../api/mapPorts';
+import type { PageInput, TileStatus } from './protocol';
+
+/** Gaps in the sharper imagery and in terrain are normal, and radar reports its own failures. */
+export function needsConnection({ look, tiles }: PageInput, status: TileStatus): boolean {
+  const essential = [
+    look.style !== 'satellite' && tiles.streets,
+    look.style !== 'standard' && tiles.imagery[0],
+  ];
+  return essential.some(layer => layer && status[layer.address] === 'failed');
+}
+
+/** The credits of the tiles that the map shows or is still loading. */
+export function tileCredits(
+  { look, tiles, hasTerrain, radar }: PageInput,
+  status: TileStatus,
+): TileLayer['credit'][] {
+  const layers = [
+    look.style !== 'satellite' && tiles.streets,
+    ...(look.style === 'standard' ? [] : tiles.imagery),
+    hasTerrain && tiles.terrain,
+    radar && { ...radar, address: radar.frames[radar.shown] ?? '' },
+  ];
+  return layers.flatMap(layer => (layer && status[layer.address] !== 'failed' ? [layer.credit] : []));
+}

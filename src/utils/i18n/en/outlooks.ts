@@ -1,1 +1,97 @@
-export const outlooks = {} as const;
+export const outlooks = {
+  title: 'Outlooks',
+  noPlace: 'See the severe-storm risk there for the next three days.',
+  contiguousOnly: 'Outlooks cover the contiguous U.S. only',
+  contiguousOnlyDetail:
+    'The Storm Prediction Center issues none for {{place}}. Alerts and tornado potential still work there.',
+  seePotential: 'See tornado potential',
+  failed: 'Outlook not checked',
+  day: 'Day {{day}}',
+  layer: {
+    categorical: 'Categorical',
+    tornado: 'Tornado',
+    wind: 'Wind',
+    hail: 'Hail',
+    anySevere: 'Any severe weather',
+  },
+  mapLabel: 'Day {{day}} outlook map: {{layer}}',
+  dayThree:
+    'Day 3 has no separate tornado, wind or hail outlook, so this is the chance of any severe weather.',
+  issued: '{{date}} · issued {{time}}',
+  valid: 'Valid {{from}} to {{to}}',
+  expired: { title: 'Outlook expired', meaning: 'The current risk for {{place}} is not known' },
+  ofFive: 'of 5',
+  category: {
+    none: { title: 'No risk area', meaning: 'No thunderstorms forecast near {{place}}' },
+    TSTM: {
+      name: 'Storms',
+      title: 'General thunderstorms',
+      meaning: 'Storms possible near {{place}}, but not expected to be severe',
+    },
+    MRGL: {
+      name: 'Marginal',
+      title: 'Marginal risk',
+      meaning: 'Isolated severe storms possible near {{place}}',
+    },
+    SLGT: {
+      name: 'Slight',
+      title: 'Slight risk',
+      meaning: 'Scattered severe storms possible near {{place}}',
+    },
+    ENH: {
+      name: 'Enhanced',
+      title: 'Enhanced risk',
+      meaning: 'Numerous severe storms possible near {{place}}',
+    },
+    MDT: {
+      name: 'Moderate',
+      title: 'Moderate risk',
+      meaning: 'Widespread severe storms likely near {{place}}',
+    },
+    HIGH: { name: 'High', title: 'High risk', meaning: 'A severe-storm outbreak is expected near {{place}}' },
+  },
+  percent: '{{percent}}%',
+  chance: '{{percent}}% {{risk}}',
+  chanceUnder: 'Less than {{percent}}% {{risk}}',
+  hazard: {
+    tornado: {
+      risk: 'tornado risk',
+      meaning: 'Chance of a tornado within {{reach}} of {{place}}',
+      SIGN: 'EF2 or stronger possible',
+      CIG1: 'Up to EF2 possible',
+      CIG2: 'Up to EF3 possible',
+      CIG3: 'EF4 or stronger possible',
+    },
+    wind: {
+      risk: 'wind risk',
+      meaning: 'Chance of damaging wind within {{reach}} of {{place}}',
+      SIGN: 'Gusts of {{gust}} or more possible',
+      CIG1: 'Gusts of {{gust}} or more possible',
+      CIG2: 'Derecho possible',
+      CIG3: 'High-end derecho possible',
+    },
+    hail: {
+      risk: 'hail risk',
+      meaning: 'Chance of large hail within {{reach}} of {{place}}',
+      SIGN: 'Over 2 in (5 cm) possible',
+      CIG1: 'Over 2 in (5 cm) possible',
+      CIG2: 'Over 3.5 in (9 cm) possible',
+      CIG3: 'Giant hail possible',
+    },
+    anySevere: {
+      risk: 'severe risk',
+      meaning: 'Chance of any severe weather within {{reach}} of {{place}}',
+      SIGN: 'Intense storms possible',
+      CIG1: 'Intense storms possible',
+      CIG2: 'Very intense storms possible',
+      CIG3: 'Extreme storms possible',
+    },
+  },
+  legend: 'Legend',
+  discussion: {
+    open: 'Discussion',
+    title: 'Day {{day}} discussion',
+    failed: 'Discussion not loaded',
+    otherIssue: 'This text and the map are from different issues of the outlook. Compare their times.',
+  },
+} as const;

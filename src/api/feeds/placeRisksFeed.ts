@@ -1,0 +1,36 @@
+import type { Point } from '../../utils/geo/point';
+import type { Outlook, OutlookLayer } from '../../utils/outlooks/outlook';
+import { riskAt, type PlaceRisk } from '../../utils/outlooks/riskAt';
+import { MINUTE_MS } from '../../utils/time/durations';
+import { fetchedOf } from '../../utils/time/reading';
+import { fetchOvernightOutlook } from '../providers/spc/outlookClient';
+import type { Feed, FeedContext } from './feed';
+import { freshValue } from './freshValue';
+import { OUTLOOK_LIFETIME, outlookFeed } from './outlookFeed';
+
+const overnightFeed: Feed<OutlookLayer, Outlook> = {
+  ...OUTLOOK_LIFETIME,
+  key: layer => `outlook/overnight/${layer}`,
+  load: (layer, { transport, clock }) => fetchOvernightOutlook(transport, layer, clock.nowMs()),
+};
+
+/** From about 06 UTC, Day 1 describes the day that starts at 12. The issue before it covers the gap. */
+async function dayOneIssues(layer: OutlookLayer, { feeds, clock }: FeedContext): Promise<Outlook[]> {
+  const latest = freshValue(await feeds.read(outlookFeed, { day: 1, layer }));
+  const overnight = latest.validFromMs > clock.nowMs() && fetchedOf(await feeds.read(overnightFeed, layer));
+  return overnight ? [overnight.value, latest] : [latest];
+}
+
+/** The category and the tornado chance at a place, each with the period that it holds for. */
+export const placeRisksFeed: Feed<Point, PlaceRisk[]> = {
+  freshMs: 5 * MINUTE_MS,
+  keepMs: OUTLOOK_LIFETIME.keepMs,
+  key: ({ lat, lon }) => `outlook/risks/${lat},${lon}`,
+  async load(point, context) {
+    const issues = await Promise.all([
+      dayOneIssues('categorical', context),
+      dayOneIssues('tornado', context),
+    ]);
+    return issues.flat().map(outlook => riskAt(outlook, point));
+  },
+};

@@ -1,0 +1,54 @@
+import type { Wording } from '../i18n/wording';
+import { isContiguousUs } from '../outlooks/contiguousUs';
+import { fetchedOf } from '../time/reading';
+import { coverageOf } from './coverage';
+import { describeIngredients } from './describeIngredients';
+import { environmentAt } from './environmentAt';
+import { floorToHours, forecastHours } from './modelHour';
+import type { HourScore, PotentialScore } from './potentialScore';
+import { lastValue, type Situation } from './potentialSources';
+import { scoreEnvironment } from './score';
+import { FLOOR_SCORE, warningFloor } from './warningFloor';
+
+function scoreHour(situation: Situation, startMs: number, wording: Wording): HourScore | null {
+  const { place, sources, alerts, nowMs } = situation;
+  const timeMs = Math.max(startMs, nowMs);
+  const floor = warningFloor(alerts, timeMs);
+  const modelHours = [lastValue(sources.model), ...(lastValue(sources.forecast) ?? [])];
+  const hour = modelHours.find(candidate => candidate?.timeMs === startMs);
+  if (hour === undefined)
+    return floor && { score: FLOOR_SCORE, coverage: null, ingredients: [], run: null, floor };
+
+  const environment = environmentAt(situation, hour, timeMs);
+  const { score, subScores } = scoreEnvironment(environment);
+  const expectsReports = isContiguousUs(place);
+  return {
+    score: floor ? Math.max(score, FLOOR_SCORE) : score,
+    coverage: coverageOf(hour.model, subScores, expectsReports),
+    ingredients: describeIngredients({ environment, subScores, expectsReports }, wording),
+    run: { model: hour.model, runMs: hour.runMs },
+    floor,
+  };
+}
+
+/**
+ * The score as of `nowMs`, worked out afresh so that it follows the alerts and the clock between model
+ * runs. Null when neither a model nor a tornado warning speaks for the current hour.
+ */
+export function assessPotential(situation: Situation, wording: Wording): PotentialScore | null {
+  const { place, sources, alerts, nowMs } = situation;
+  const hours = forecastHours(nowMs).map(startMs => scoreHour(situation, startMs, wording));
+  const [current] = hours;
+  if (!current) return null;
+  const fetched = fetchedOf(sources.model) ?? (sources.forecast && fetchedOf(sources.forecast));
+  return {
+    ...current,
+    placeId: place.id,
+    computedAtMs: current.run && fetched ? fetched.fetchedAtMs : nowMs,
+    startMs: floorToHours(nowMs),
+    hours,
+    hourly: hours.map(hour => hour && hour.score),
+    calibrated: place.country !== 'CA',
+    isFloorUnchecked: alerts.nearbyFailure !== null,
+  };
+}

@@ -1,0 +1,108 @@
+import type { Wording } from '../i18n/wording';
+import { MINUTE_MS } from '../time/durations';
+import type { AirIngredient } from './airIngredients';
+import { airReason } from './airReasons';
+import type { Environment, NearbyReport } from './environment';
+import { modelStorms, strongestLift } from './lift';
+import type { Ingredient } from './potentialScore';
+import { REPORT_REACH_KM, weighReports } from './reports';
+import { INGREDIENT_KEYS, type EnvironmentScore, type IngredientKey } from './score';
+
+type Description = Pick<Ingredient, 'value' | 'unit' | 'text'>;
+
+interface ScoredEnvironment {
+  environment: Environment;
+  subScores: EnvironmentScore['subScores'];
+  expectsReports: boolean;
+}
+
+const STRONG_MODEL_STORMS = 0.5;
+
+const named = (value: string, text: string): Description => ({ value, unit: '', text });
+
+function airSentence(ingredient: AirIngredient, environment: Environment, { t }: Wording): string {
+  const { weakness, limit } = airReason(ingredient, environment);
+  const state = weakness ? t(`potential:air.weak.${weakness}`) : t(`potential:air.ample.${ingredient}`);
+  if (limit === null) return t('potential:air.alone', { state });
+  return t(weakness ? 'potential:air.and' : 'potential:air.but', {
+    state,
+    limit: t(`potential:air.limit.${limit}`),
+  });
+}
+
+function modelStormsWord(environment: Environment, sub: number): 'none' | 'starved' | 'some' | 'strong' {
+  const storms = modelStorms(environment) ?? 0;
+  if (storms === 0) return 'none';
+  if (sub < storms / 2) return 'starved';
+  return storms < STRONG_MODEL_STORMS ? 'some' : 'strong';
+}
+
+function describeLift(environment: Environment, { t }: Wording): Description {
+  const { watch, outlookCategory, tornadoProbabilityPct } = environment;
+  const lift = strongestLift(environment);
+  switch (lift?.source) {
+    case undefined:
+      return named(t('potential:unavailable'), t('potential:lift.missing'));
+    case 'watch':
+      return named(t(`potential:lift.watchName.${watch ?? 'severe'}`), t('potential:lift.watch'));
+    case 'discussion':
+      return named(t('potential:lift.discussionName'), t('potential:lift.discussion'));
+    case 'category':
+      return named(t(`outlooks:category.${outlookCategory ?? 'none'}.title`), t('potential:lift.category'));
+    case 'tornadoChance':
+      return named(
+        t('potential:lift.chanceName', { percent: tornadoProbabilityPct ?? 0 }),
+        t('potential:lift.chance'),
+      );
+    case 'model': {
+      const word = modelStormsWord(environment, lift.sub);
+      return named(t(`potential:lift.modelName.${word}`), t(`potential:lift.model.${word}`));
+    }
+  }
+}
+
+function describeReports(reports: NearbyReport[], { t, format }: Wording): Description {
+  const counted = weighReports(reports);
+  const [weightiest] = counted;
+  if (weightiest === undefined) {
+    const reach = format.distance(REPORT_REACH_KM).text;
+    return named(t('potential:reports.noneName'), t('potential:reports.none', { reach }));
+  }
+  const { kind, km, minutesAgo } = weightiest;
+  return {
+    value: String(counted.filter(report => report.kind === kind).length),
+    unit: t(`potential:reports.unit.${kind}`),
+    text: t(`potential:reports.${kind}`, {
+      distance: format.distance(km).text,
+      age: format.duration(Math.max(minutesAgo, 1) * MINUTE_MS),
+    }),
+  };
+}
+
+/** Each ingredient's value, and a sentence on what it means and what holds it back. */
+export function describeIngredients(
+  { environment, subScores, expectsReports }: ScoredEnvironment,
+  wording: Wording,
+): Ingredient[] {
+  const { t, format } = wording;
+  const air = (key: AirIngredient, value: string, unit: string): Description => ({
+    value,
+    unit,
+    text: airSentence(key, environment, wording),
+  });
+  const shear = format.speed(environment.shear06Ms);
+  const descriptions: Record<IngredientKey, Description> = {
+    instability: air(
+      'instability',
+      format.number(Math.round(environment.mlcape / 10) * 10),
+      t('potential:capeUnit'),
+    ),
+    shear: air('shear', shear.value, shear.unit),
+    moisture: air('moisture', format.temperature(environment.dewpointC), t('potential:dewPoint')),
+    lift: describeLift(environment, wording),
+    reports: environment.reports
+      ? describeReports(environment.reports, wording)
+      : named(t('potential:unavailable'), t(`potential:reports.${expectsReports ? 'failed' : 'notCovered'}`)),
+  };
+  return INGREDIENT_KEYS.map(key => ({ key, sub: subScores[key], ...descriptions[key] }));
+}

@@ -1,5 +1,6 @@
 import { createArchive, type Archive } from './bundled/archive';
 import { createCities, type Cities } from './bundled/cities';
+import { keepAgencyTime } from './feeds/agencyClock';
 import { createFeeds } from './feeds/createFeeds';
 import type { Feeds } from './feeds/feed';
 import { createFeedCache, type FeedCache } from './feeds/feedCache';
@@ -13,14 +14,16 @@ export interface Sources {
   cache: FeedCache;
   archive: Archive;
   cities: Cities;
+  /** The device's clock, set right by the agencies'. */
   clock: Clock;
 }
 
 export function createSources(
-  { http, storage, clock, assets }: Pick<Ports, 'http' | 'storage' | 'clock' | 'assets'>,
+  { storage, assets, ...device }: Pick<Ports, 'http' | 'storage' | 'clock' | 'assets'>,
   modelChains: ModelChains,
 ): Sources {
   const cache = createFeedCache(storage);
+  const { clock, http } = keepAgencyTime(device.clock, device.http, cache);
   return {
     feeds: createFeeds(cache, { transport: createTransport(http), clock, modelChains }),
     cache,

@@ -1,5 +1,4 @@
 import type { Feed } from '../api/feeds/feed';
-import { failureOf } from '../utils/time/reading';
 import {
   cachedValueFound,
   checkEnded,
@@ -32,8 +31,7 @@ export function checkFeed<Subject, Value>(
     if (state.status === 'loading') {
       void feeds.peek(feed, subject).then(cached => cached && dispatch(cachedValueFound({ key, cached })));
     }
-    // Only a real check may clear a failure. The cache could still hold a value from just before it.
-    const reading = await feeds.read(feed, subject, { force: force || failureOf(state) !== null });
+    const reading = await feeds.read(feed, subject, { force });
     dispatch(checkEnded({ key, reading, atMs: clock.nowMs() }));
   };
 }

@@ -10,6 +10,7 @@ const CACHE_FORMAT = 1;
 /** Android cannot read back a larger stored value. */
 export const MAX_STORED_CHARS = 500_000;
 const MAX_CACHE_CHARS = 3_000_000;
+const MAX_STORED_ENTRIES = 400;
 const MAX_ENTRIES_IN_MEMORY = 200;
 const WRITES_BETWEEN_PRUNES = 100;
 
@@ -23,7 +24,7 @@ const entrySchema = v.pipe(
 export interface FeedCache {
   get(key: string): Promise<Fetched<unknown> | null>;
   set(key: string, fetched: Fetched<unknown>): Promise<void>;
-  /** Drops the oldest entries beyond the size limit, and returns the size of the rest. */
+  /** Drops the oldest entries beyond the limits of size and number, and returns the size of the rest. */
   prune(): Promise<number>;
   clear(): Promise<void>;
 }
@@ -50,8 +51,9 @@ export function createFeedCache(storage: Storage): FeedCache {
       }),
     );
     let kept = 0;
-    for (const { key, size } of entries.sort((a, b) => b.fetchedAtMs - a.fetchedAtMs)) {
-      if (kept + size > MAX_CACHE_CHARS) await storage.remove(key);
+    entries.sort((a, b) => b.fetchedAtMs - a.fetchedAtMs);
+    for (const [rank, { key, size }] of entries.entries()) {
+      if (rank >= MAX_STORED_ENTRIES || kept + size > MAX_CACHE_CHARS) await storage.remove(key);
       else kept += size;
     }
     return kept;

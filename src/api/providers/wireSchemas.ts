@@ -32,3 +32,23 @@ export const instantSchema: v.GenericSchema<unknown, number> = v.pipe(
   v.transform(text => Date.parse(text)),
   v.finite(),
 );
+
+/** Null in place of a value that is missing or odd, so that it does not cost the rest of the reply. */
+export function orNull<T>(schema: v.GenericSchema<unknown, T>): v.GenericSchema<unknown, T | null> {
+  return v.fallback(v.nullable(schema), null);
+}
+
+/** Text that says something. */
+export const wordsSchema: v.GenericSchema<unknown, string> = v.pipe(v.string(), v.trim(), v.nonEmpty());
+
+/** Reads a list item by item, so that an odd one cannot hide the others. Throws if none can be read. */
+export function readEach<T>(
+  schema: v.GenericSchema<unknown, T>,
+  list: unknown[],
+): { items: T[]; unreadableCount: number } {
+  const items = list
+    .map(item => v.safeParse(schema, item))
+    .flatMap(read => (read.success ? [read.output] : []));
+  if (items.length === 0 && list.length > 0) throw new TypeError('No item of the list could be read');
+  return { items, unreadableCount: list.length - items.length };
+}

@@ -2,7 +2,11 @@ import type { SourceFailure } from '../../utils/time/reading';
 
 /** Carries a failure from a client up to the cache, which turns it into a reading. */
 export class SourceError extends Error {
-  constructor(readonly failure: SourceFailure) {
+  constructor(
+    readonly failure: SourceFailure,
+    /** The body of a refusal, which may say why. */
+    readonly replyText = '',
+  ) {
     super(JSON.stringify(failure));
   }
 }

@@ -12,10 +12,15 @@ export interface Transport {
   json<T>(url: string, schema: GenericSchema<unknown, T>, maxBytes?: number): Promise<T>;
 }
 
-function bodyOf<Body>(result: HttpResult<Body>): Body {
+/** A server error is often one bad machine behind a balancer, so it gets a second try. Nothing else does. */
+async function fetchBody<Body>(get: () => Promise<HttpResult<Body>>): Promise<Body> {
+  const first = await get();
+  const result = 'status' in first && first.status >= 500 ? await get() : first;
   if ('failure' in result) throw new SourceError({ kind: result.failure });
-  if (result.status !== 200) throw new SourceError({ kind: 'refused', status: result.status });
-  return result.body;
+  const { status, body } = result;
+  if (status !== 200)
+    throw new SourceError({ kind: 'refused', status }, typeof body === 'string' ? body : '');
+  return body;
 }
 
 export function createTransport(http: Http): Transport {
@@ -23,12 +28,12 @@ export function createTransport(http: Http): Transport {
   const shareBytes = shareInFlight();
 
   const text: Transport['text'] = (url, maxBytes = DEFAULT_MAX_BYTES) =>
-    shareText(url, () => http.getText({ url, maxBytes }).then(bodyOf));
+    shareText(url, () => fetchBody(() => http.getText({ url, maxBytes })));
 
   return {
     text,
     bytes: (url, maxBytes = DEFAULT_MAX_BYTES) =>
-      shareBytes(url, () => http.getBytes({ url, maxBytes }).then(bodyOf)),
+      shareBytes(url, () => fetchBody(() => http.getBytes({ url, maxBytes }))),
     json: async (url, schema, maxBytes) => parse(schema, JSON.parse(await text(url, maxBytes))),
   };
 }

@@ -4,12 +4,13 @@ import type { Rating, RatingLevel } from './rating';
 
 export const TORNADO_SOURCES = ['spc', 'ncei', 'eccc', 'ntp'] as const;
 export const TRACK_QUALITIES = ['surveyed', 'centerline', 'endpoints'] as const;
+export const SHAPE_SOURCES = ['nwsSurvey', 'unofficialSurvey', 'countySegments'] as const;
 
 export type TornadoSource = (typeof TORNADO_SOURCES)[number];
 export type TrackQuality = (typeof TRACK_QUALITIES)[number];
 
 /** Who drew the track or the footprint. */
-export type ShapeSource = 'nwsSurvey' | 'unofficialSurvey' | 'countySegments';
+export type ShapeSource = (typeof SHAPE_SOURCES)[number];
 
 /** The plain facts of one tornado: a row of the catalogue. Null means not on record. */
 export interface TornadoRecord {

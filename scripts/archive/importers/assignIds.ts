@@ -1,0 +1,20 @@
+import { tornadoId } from '../../../src/utils/tornadoes/tornadoId';
+import type { IdentifiedReport, Report } from './report';
+
+function facts({ rating, fatalities, injuries, lengthKm, widthM, start, end, county }: Report): string {
+  return JSON.stringify([rating, fatalities, injuries, lengthKm, widthM, start, end, county]);
+}
+
+/** Ties are numbered by their facts, since the order of an agency's rows changes between editions. */
+export function assignIds(reports: Report[]): IdentifiedReport[] {
+  const byTouchdown = new Map<string, Report[]>();
+  for (const report of reports) {
+    const id = tornadoId(report);
+    byTouchdown.set(id, [...(byTouchdown.get(id) ?? []), report]);
+  }
+  return [...byTouchdown].flatMap(([id, ties]) =>
+    ties
+      .sort((a, b) => Number(facts(a) < facts(b)) - Number(facts(a) > facts(b)))
+      .map((report, at) => ({ id: at === 0 ? id : tornadoId(report, at + 1), ...report })),
+  );
+}

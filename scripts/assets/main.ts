@@ -1,22 +1,36 @@
-import { existsSync, readFileSync } from 'node:fs';
-import { archiveGroup } from '../archive/archiveGroup';
+import { parseArgs } from 'node:util';
+import type { ArchiveRequest } from '../archive/archiveSource';
+import { updateArchive } from '../archive/updateArchive';
 import { citiesGroup } from '../cities/citiesGroup';
 import { glanceGroup } from '../glance/glanceGroup';
 import { mapGroup } from '../map/mapGroup';
-import { fingerprint } from './fingerprint';
-import { stampPath, writeGroup, writeRequireIndex } from './writeAssets';
+import { runCommand } from './command';
+import { updateGroup } from './updateGroup';
+import { writeRequireIndex } from './writeAssets';
 
-const APP_GROUPS = [citiesGroup, archiveGroup, mapGroup];
+const UPDATES: Record<string, (request: ArchiveRequest) => Promise<void>> = {
+  cities: () => updateGroup(citiesGroup),
+  map: () => updateGroup(mapGroup),
+  glance: () => updateGroup(glanceGroup),
+  archive: updateArchive,
+};
 
-async function main(only: string[]): Promise<void> {
-  for (const group of [...APP_GROUPS, glanceGroup]) {
-    if (only.length > 0 && !only.includes(group.name)) continue;
-    const stamp = fingerprint([...group.inputs, 'package-lock.json']);
-    if (existsSync(stampPath(group.name)) && readFileSync(stampPath(group.name), 'utf8') === stamp) continue;
-    writeGroup(group.name, await group.build(), stamp);
-    console.log(`Built ${group.name}`);
+/** Native code loads the glance bundle, so Metro need not. */
+const METRO_GROUPS = ['cities', 'archive', 'map'];
+
+const OPTIONS = {
+  store: { type: 'boolean', default: false },
+  'no-download': { type: 'boolean', default: false },
+} as const;
+
+runCommand(async () => {
+  const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
+  const groups = Object.keys(UPDATES);
+  for (const name of positionals.length > 0 ? positionals : groups) {
+    const update = UPDATES[name];
+    if (update === undefined)
+      throw new Error(`There is no group "${name}". Choose from ${groups.join(', ')}.`);
+    await update({ isForStore: values.store, mayDownload: !values['no-download'] });
   }
-  writeRequireIndex(APP_GROUPS.map(group => group.name));
-}
-
-void main(process.argv.slice(2));
+  writeRequireIndex(METRO_GROUPS);
+});

@@ -1,29 +1,55 @@
-import { mkdirSync, mkdtempSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, mkdirSync, mkdtempSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
 import type { AssetFiles } from './assetGroup';
 import { BUILT_FOLDER } from './builtAssets';
 
+const DRAFTS = '.cache/drafts';
+
 export const stampPath = (group: string): string => join(BUILT_FOLDER, group, 'stamp');
 
-/** Replaces a group's folder in one move, so that a build cut short leaves the last good one. */
+function withScratchFolder(use: (folder: string) => void): void {
+  mkdirSync(DRAFTS, { recursive: true });
+  const folder = mkdtempSync(`${DRAFTS}/`);
+  try {
+    use(folder);
+  } finally {
+    rmSync(folder, { recursive: true });
+  }
+}
+
+/** No reader, and no run that is cut short, is left with half of the file. */
+export function writeWholeFile(path: string, contents: string | Uint8Array): void {
+  mkdirSync(dirname(path), { recursive: true });
+  withScratchFolder(scratch => {
+    writeFileSync(join(scratch, 'new'), contents);
+    renameSync(join(scratch, 'new'), path);
+  });
+}
+
+/** Swaps in a group's finished folder, so that it is never a mix of two builds. */
 export function writeGroup(group: string, files: AssetFiles, stamp: string): void {
-  mkdirSync('.cache', { recursive: true });
-  const draft = mkdtempSync(join('.cache', `${group}-`));
-  for (const [name, text] of Object.entries(files))
-    writeFileSync(join(draft, `${name}.json`), JSON.stringify(text));
-  writeFileSync(join(draft, 'stamp'), stamp);
-  mkdirSync(BUILT_FOLDER, { recursive: true });
-  rmSync(join(BUILT_FOLDER, group), { recursive: true, force: true });
-  renameSync(draft, join(BUILT_FOLDER, group));
+  const folder = join(BUILT_FOLDER, group);
+  withScratchFolder(scratch => {
+    const draft = join(scratch, 'new');
+    mkdirSync(draft);
+    for (const [name, text] of Object.entries(files))
+      writeFileSync(join(draft, `${name}.json`), JSON.stringify(text));
+    writeFileSync(join(draft, 'stamp'), stamp);
+    mkdirSync(folder, { recursive: true });
+    renameSync(folder, join(scratch, 'old'));
+    renameSync(draft, folder);
+  });
 }
 
 /** Metro bundles only what a static `require` names, and runs each only when it is called. */
 export function writeRequireIndex(groups: string[]): void {
-  const names = groups.flatMap(group =>
-    readdirSync(join(BUILT_FOLDER, group))
-      .filter(file => file.endsWith('.json'))
-      .map(file => `${group}/${file.slice(0, -'.json'.length)}`),
-  );
+  const names = groups
+    .filter(group => existsSync(stampPath(group)))
+    .flatMap(group =>
+      readdirSync(join(BUILT_FOLDER, group))
+        .filter(file => file.endsWith('.json'))
+        .map(file => `${group}/${basename(file, '.json')}`),
+    );
   const entries = names.map(name => `  '${name}': () => require('./${name}.json'),\n`);
-  writeFileSync(join(BUILT_FOLDER, 'index.js'), `module.exports = {\n${entries.join('')}};\n`);
+  writeWholeFile(join(BUILT_FOLDER, 'index.js'), `module.exports = {\n${entries.join('')}};\n`);
 }

@@ -28,7 +28,7 @@ export async function buildPage(outline: BasemapShapes): Promise<string> {
   const [script, worker, style] = await Promise.all([
     bundle(`${PAGE_FOLDER}/main.ts`, { globalName: 'mapPage' }),
     bundle('maplibre-gl/dist/maplibre-gl-worker.mjs'),
-    bundle(`${PAGE_FOLDER}/page.css`, { loader: { '.ttf': 'dataurl' } }),
+    bundle(`${PAGE_FOLDER}/page.css`, { loader: { '.woff2': 'dataurl' } }),
   ]);
   const scriptHash = createHash('sha256').update(script).digest('base64');
   return [

@@ -10,14 +10,14 @@ const FONT = {
   defaultFontFamily: 'Inter',
 };
 
-function mark(text: string, fill: string): string {
-  return `<text x="50%" y="50%" text-anchor="middle" font-size="8" letter-spacing="1" fill="${fill}">${text}</text>`;
+function mark(text: string, y: number, fill: string): string {
+  return `<text x="50%" y="${y}" text-anchor="middle" font-size="8" letter-spacing="1" fill="${fill}">${text}</text>`;
 }
 
 /** Terrain has no mark, which would stand up as a ridge. The map's credits name it as a stand-in. */
 const PAINTERS = {
-  imagery: tile => fieldsSvg(tile) + mark('STAND-IN IMAGERY', '#ffffff50'),
-  radar: tile => stormsSvg(tile) + mark('STAND-IN RADAR', '#8796a8'),
+  imagery: tile => fieldsSvg(tile) + mark('STAND-IN IMAGERY', 64, '#ffffff50'),
+  radar: tile => stormsSvg(tile) + mark('STAND-IN RADAR', 192, '#8796a8'),
   terrain: hillsSvg,
 } satisfies Record<string, (tile: TileRequest) => string>;
 

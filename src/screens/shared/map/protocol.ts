@@ -20,6 +20,7 @@ export interface MapArea {
   fillOpacity: number;
   stroke: string;
   width: number;
+  /** The lengths of a dash and of a gap, in points. */
   dash?: number[];
   /** Hatching, from sparse to dense. */
   hatch?: 1 | 2 | 3;

@@ -3,6 +3,9 @@ import { badgeLayer } from './badges';
 import type { Drawing } from './drawing';
 import { ofKind } from './features';
 
+/** An area fainter than this is known by its outline, which gets a dark edge to show on pale ground and radar. */
+const FAINT_FILL = 0.3;
+
 function unlessHidden(opacity: ExpressionSpecification | number): ExpressionSpecification {
   return ['case', ['to-boolean', ['feature-state', 'isHidden']], 0, opacity];
 }
@@ -34,6 +37,14 @@ export function areaLayers(source: string): Drawing['layers'] {
       },
     ],
     areaLines: [
+      {
+        id: `${source}-casings`,
+        type: 'line',
+        source,
+        filter: ['all', ofKind('area'), ['<', ['get', 'fillOpacity'], FAINT_FILL]],
+        layout: { 'line-join': 'round' },
+        paint: { 'line-color': 'rgba(11,17,24,0.6)', 'line-width': ['+', ['get', 'width'], 1.5] },
+      },
       {
         id: `${source}-outlines`,
         type: 'line',

@@ -40,7 +40,13 @@ function featuresOf(
 ): Feature[] {
   const pattern = hatch && { pattern: hatchPattern(map, hatch) };
   return [
-    areaFeature(area, { kind: 'area', pressId: id, dash, ...paint, ...pattern }),
+    areaFeature(area, {
+      kind: 'area',
+      pressId: id,
+      dash: dash.map(px => px / paint.width),
+      ...paint,
+      ...pattern,
+    }),
     ...(badge ? area.map(polygon => badgeFeature(map, middleOfTopEdge(polygon), badge, id)) : []),
   ];
 }

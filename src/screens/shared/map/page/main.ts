@@ -18,6 +18,7 @@ import { addMarkers } from './markers';
 import { addPath } from './path';
 import { reportPresses } from './presses';
 import { addRadar } from './radar';
+import { addReplay } from './replay/addReplay';
 import { addRing } from './ring';
 import { createStage, type Stage } from './stage';
 import { trackTileStatus } from './tileStatus';
@@ -26,6 +27,7 @@ import { addTracks } from './tracks';
 /** The camera comes first, so that nothing loads for a view that is about to change. */
 const LAYERS: ((stage: Stage) => void)[] = [
   followFrame,
+  addReplay,
   trackTileStatus,
   addBundledMap,
   addGrid,

@@ -1,13 +1,13 @@
 @font-face {
   font-family: Inter-Medium;
   font-weight: 100 900;
-  src: url('../../../../../assets/fonts/Inter-Medium.ttf');
+  src: url('@fontsource/inter/files/inter-latin-500-normal.woff2');
 }
 
 @font-face {
   font-family: Inter-SemiBold;
   font-weight: 100 900;
-  src: url('../../../../../assets/fonts/Inter-SemiBold.ttf');
+  src: url('@fontsource/inter/files/inter-latin-600-normal.woff2');
 }
 
 body {
@@ -24,9 +24,9 @@ body::after {
   content: '';
   position: absolute;
   inset: 0 0 auto;
-  height: min(var(--covered-top), 120px);
-  background: linear-gradient(var(--fade), transparent);
-  opacity: 0.9;
+  height: min(var(--covered-top), 136px);
+  background: linear-gradient(var(--fade) 60%, transparent);
+  opacity: 0.88;
   pointer-events: none;
 }
 

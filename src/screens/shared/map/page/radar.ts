@@ -11,7 +11,7 @@ function radarDrawing({ frames, shown, ...tiles }: MapRadar): Drawing {
     sources: rasterSources(frames.map(address => ({ ...tiles, address }))),
     layers: {
       radar: frames.map((source, index) => ({
-        id: `radar-${index}`,
+        id: `radar ${source}`,
         type: 'raster',
         source,
         paint: { 'raster-opacity': index === shown ? OPACITY : 0, 'raster-fade-duration': 0 },

@@ -4,6 +4,7 @@ import { decodeFootprint, type EncodedFootprint } from '../../utils/tornadoes/ca
 import type { CatalogueIndex } from '../../utils/tornadoes/catalogue/layout';
 import { findMatches, type Matches, type RowAddress } from '../../utils/tornadoes/catalogue/matches';
 import { closestMatch, type ClosestMatch } from '../../utils/tornadoes/closestMatch';
+import type { ArchiveSketches } from '../../utils/tornadoes/sketch';
 import type { Outbreak, TornadoEvent } from '../../utils/tornadoes/tornado';
 import type { TornadoQuery } from '../../utils/tornadoes/tornadoQuery';
 import type { Assets } from '../ports';
@@ -13,6 +14,8 @@ import { lookUpId } from './archiveLookup';
 export interface Archive {
   manifest: () => Promise<ArchiveManifest>;
   search: (query: TornadoQuery) => Promise<Matches>;
+  /** Reads every shard ahead of a search that may need them. */
+  preload: () => Promise<unknown>;
   /** The tornado whose path came closest, however far that is. Null only for an empty archive. */
   nearest: (point: Point) => Promise<ClosestMatch | null>;
   event: (id: string) => Promise<TornadoEvent | null>;
@@ -21,6 +24,7 @@ export interface Archive {
   outbreaks: () => Promise<Outbreak[]>;
   /** Those on hand, in the order they touched down. */
   outbreakEvents: (outbreakId: string) => Promise<TornadoEvent[]>;
+  sketches: () => Promise<ArchiveSketches>;
 }
 
 const FIRST_REACH_KM = 10;
@@ -49,6 +53,7 @@ export function createArchive(assets: Assets): Archive {
   return {
     manifest: async () => (await files.json<CatalogueIndex>('index')).manifest,
     search,
+    preload: () => files.shards({}),
     nearest: point => nearest(point, FIRST_REACH_KM),
     event: async id => {
       const address = await lookUpId(files, id);
@@ -66,5 +71,6 @@ export function createArchive(assets: Assets): Archive {
       );
       return events.sort((a, b) => a.startTimeMs - b.startTimeMs);
     },
+    sketches: () => files.json('sketches'),
   };
 }

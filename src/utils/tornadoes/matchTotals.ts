@@ -3,11 +3,9 @@ import type { Matches } from './catalogue/matches';
 
 const MINUTES_PER_HOUR = 60;
 
-/** Null if no match has a death toll on record, which is not the same as none. */
-export function totalDeaths(matches: Matches): number | null {
-  return matches
-    .column('fatalities')
-    .reduce((sum, deaths) => (deaths === null ? sum : (sum ?? 0) + deaths), null);
+/** Those on record: a tornado whose toll is unknown adds nothing. */
+export function totalDeaths(matches: Matches): number {
+  return matches.column('fatalities').reduce<number>((sum, deaths) => sum + (deaths ?? 0), 0);
 }
 
 /** How often each whole number from 0 up to `binCount` occurs. */

@@ -1,11 +1,8 @@
 import type { Circle } from '../geo/circle';
 import { DAY_MS, MINUTE_MS } from '../time/durations';
 import type { Matches } from './catalogue/matches';
+import type { MatchOrder } from './matchOrder';
 import { RATING_LEVELS, ratingsAt, type Rating } from './rating';
-
-export const MATCH_ORDERS = ['rating', 'date', 'distance', 'deaths'] as const;
-
-export type MatchOrder = (typeof MATCH_ORDERS)[number];
 
 const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
 /** More days than the record spans, so that a date only ever breaks a tie. */

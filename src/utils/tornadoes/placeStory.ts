@@ -11,6 +11,8 @@ export interface PlaceStory {
   /** The latest of those with the top rating. Null if none is rated. */
   strongest: TrackedTornado | null;
   latest: TrackedTornado;
+  /** As YYYY-MM-DD. */
+  today: string;
   /** Those that struck on today's month and day, strongest first. */
   onThisDay: TrackedTornado[];
   byMonth: number[];
@@ -30,6 +32,7 @@ export function placeStory(matches: Matches, near: Circle, today: string): Place
     closest,
     strongest: strongest.rating === 'EFU' ? null : strongest,
     latest: matches.tornadoAt(orderMatches(matches, 'date')[0] ?? 0),
+    today,
     onThisDay: byRating
       .filter(index => monthAndDay(toIsoDay(days[index] ?? 0)) === monthAndDay(today))
       .map(matches.tornadoAt),

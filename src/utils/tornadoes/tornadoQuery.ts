@@ -2,6 +2,9 @@ import type { Circle } from '../geo/circle';
 import type { Country } from '../places/place';
 import type { RatingLevel } from './rating';
 
+/** As an `outbreakId`, matches the tornadoes of every famous outbreak. */
+export const ANY_OUTBREAK = 'all';
+
 /** Each part that is set narrows the search. */
 export interface TornadoQuery {
   /** Measured to the nearest part of the path, not to the touchdown. */

@@ -1,17 +1,22 @@
 import { circleTests } from '../../geo/circle';
 import { toDayNumber } from '../../time/dayNumber';
 import { RATING_LEVELS, ratingsAt } from '../rating';
-import type { TornadoQuery } from '../tornadoQuery';
+import { ANY_OUTBREAK, type TornadoQuery } from '../tornadoQuery';
 import type { ShardEntry } from './layout';
 import type { Shard } from './readShard';
 import type { Cells } from './row';
+
+function outbreakTest(wantedId: string): (id: string | null) => boolean {
+  return id => (wantedId === ANY_OUTBREAK ? id !== null : id === wantedId);
+}
 
 /** The shards that can hold a match, going by the index alone. */
 export function selectShards(shards: ShardEntry[], { near, outbreakId }: TornadoQuery): ShardEntry[] {
   const circle = near && circleTests(near);
   return shards.filter(
     ({ bounds, outbreakIds }) =>
-      (circle?.mayTouch(bounds) ?? true) && (outbreakId === undefined || outbreakIds.includes(outbreakId)),
+      (circle?.mayTouch(bounds) ?? true) &&
+      (outbreakId === undefined || outbreakIds.some(outbreakTest(outbreakId))),
   );
 }
 
@@ -25,7 +30,7 @@ export function selectRows(shard: Shard, query: TornadoQuery): number[] {
     rows = rows.filter(row => test(valueAt(row)));
   }
 
-  if (outbreakId !== undefined) keep('outbreakId', value => value === outbreakId);
+  if (outbreakId !== undefined) keep('outbreakId', outbreakTest(outbreakId));
   if (min !== undefined || max !== undefined) {
     const levels = RATING_LEVELS.filter(level => level >= (min ?? level) && level <= (max ?? level));
     const ratings = new Set(levels.flatMap(ratingsAt));

@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ANY_OUTBREAK } from '../../utils/tornadoes/tornadoQuery';
+import type { TabProps } from '../navigation/routes';
+import { DeadEnd } from '../shared/components/DeadEnd';
+import { deferred } from '../shared/components/deferred';
+import { Fill } from '../shared/components/Fill';
+import { Loading } from '../shared/components/Loading';
+import type { ArchiveSearch } from '../shared/history/useArchiveSearch';
+import { useWording } from '../shared/hooks/useWording';
+import { readableColumn, spacing } from '../shared/theme/theme';
+import { ExplorerResults } from './ExplorerResults';
+import { FilterChips } from './filters/FilterChips';
+import { ModeSwitch } from './filters/ModeSwitch';
+import { useExplorerSearch } from './useExplorerSearch';
+
+const CitySearch = deferred(async () => (await import('./filters/CitySearch')).CitySearch);
+
+function namesUnknownOutbreak({ query: { outbreakId = ANY_OUTBREAK }, outbreak }: ArchiveSearch): boolean {
+  return outbreakId !== ANY_OUTBREAK && outbreak === undefined;
+}
+
+export function ExplorerScreen({ route: { params = {} }, navigation }: TabProps<'Explorer'>): ReactNode {
+  const { t } = useWording();
+  const { top } = useSafeAreaInsets();
+  const { search, hasCentre, place } = useExplorerSearch(params);
+  const [isSearchingCity, setIsSearchingCity] = useState(false);
+  // The frame is a first guess, so that the rows need not wait for a layout.
+  const [height, setHeight] = useState(useSafeAreaFrame().height);
+  const [controlsHeight, setControlsHeight] = useState(0);
+
+  if (search && namesUnknownOutbreak(search)) return <DeadEnd detail={t('common:link.problem.outbreak')} />;
+
+  const controls = { params, onChange: navigation.setParams };
+  const searchCity = (): void => setIsSearchingCity(true);
+  return (
+    <Fill onLayout={({ nativeEvent: { layout } }) => setHeight(layout.height || height)}>
+      <View
+        onLayout={({ nativeEvent: { layout } }) => setControlsHeight(layout.height || controlsHeight)}
+        style={[styles.controls, { paddingTop: top + spacing.sm }]}
+      >
+        <ModeSwitch {...controls} onSearchCity={searchCity} />
+        <FilterChips
+          {...controls}
+          hasCentre={hasCentre}
+          outbreak={search?.outbreak}
+          onSearchCity={searchCity}
+        />
+      </View>
+      {search ? (
+        <ExplorerResults
+          {...controls}
+          search={search}
+          place={place}
+          height={height}
+          coveredTop={controlsHeight}
+        />
+      ) : (
+        <Loading />
+      )}
+      {isSearchingCity && <CitySearch {...controls} onClose={() => setIsSearchingCity(false)} />}
+    </Fill>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { ...readableColumn, zIndex: 1, pointerEvents: 'box-none' },
+});

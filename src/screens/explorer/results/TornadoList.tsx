@@ -1,0 +1,65 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { distanceToPathKm } from '../../../utils/geo/distance';
+import type { MatchOrder } from '../../../utils/tornadoes/matchOrder';
+import { orderMatches } from '../../../utils/tornadoes/orderMatches';
+import { tornadoPath } from '../../../utils/tornadoes/tornadoPath';
+import { SearchNotices, type SearchProps } from '../SearchNotices';
+import { TornadoRow } from '../TornadoRow';
+
+/** The list keeps a layout for each row it is handed, so it gets more only as it is scrolled. */
+const PAGE_ROWS = 200;
+
+interface Props extends SearchProps {
+  order: MatchOrder;
+  /** The index of the match picked on the map, which goes to the top. */
+  picked: number | undefined;
+}
+
+export function TornadoList({ search, order, picked, onChange }: Props): ReactNode {
+  const {
+    matches,
+    query: { near },
+  } = search;
+  const list = useRef<FlashListRef<number>>(null);
+  const ordered = useMemo(() => orderMatches(matches, order, near), [matches, order, near]);
+  const rows = useMemo(
+    () => (picked === undefined ? ordered : [picked, ...ordered.filter(index => index !== picked)]),
+    [ordered, picked],
+  );
+  const [scrolled, setScrolled] = useState({ rows, count: PAGE_ROWS });
+  const count = scrolled.rows === rows ? scrolled.count : PAGE_ROWS;
+  const shown = useMemo(() => rows.slice(0, count), [rows, count]);
+
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [rows]);
+
+  const renderRow = useCallback(
+    ({ item }: { item: number }): ReactElement => {
+      const tornado = matches.tornadoAt(item);
+      const distanceKm =
+        near && order === 'distance' ? distanceToPathKm(near.centre, tornadoPath(tornado)) : undefined;
+      return <TornadoRow tornado={tornado} distanceKm={distanceKm} isPicked={item === picked} />;
+    },
+    [matches, near, order, picked],
+  );
+
+  return (
+    <FlashList
+      ref={list}
+      data={shown}
+      renderItem={renderRow}
+      ListHeaderComponent={<SearchNotices search={search} onChange={onChange} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReachedThreshold={4}
+      onEndReached={() => setScrolled({ rows, count: count + PAGE_ROWS })}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import { useState } from 'react';
+import type { Matches } from '../../utils/tornadoes/catalogue/matches';
+import { closestMatch, type ClosestMatch } from '../../utils/tornadoes/closestMatch';
+import type { MapPress } from '../shared/map/protocol';
+
+/** The track under the last tap on the map. A tap on none, or a new search, drops it. */
+export function usePickedTornado(matches: Matches): [ClosestMatch | null, (press: MapPress) => void] {
+  const [pick, setPick] = useState<{ among: Matches; match: ClosestMatch | null }>();
+  return [
+    pick?.among === matches ? pick.match : null,
+    ({ point, reachKm }) =>
+      setPick({ among: matches, match: closestMatch(matches, { centre: point, radiusKm: reachKm }) }),
+  ];
+}

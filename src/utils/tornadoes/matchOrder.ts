@@ -1,0 +1,3 @@
+export const MATCH_ORDERS = ['rating', 'date', 'distance', 'deaths'] as const;
+
+export type MatchOrder = (typeof MATCH_ORDERS)[number];

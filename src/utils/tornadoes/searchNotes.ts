@@ -1,0 +1,58 @@
+import type { Wording } from '../i18n/wording';
+import type { Country } from '../places/place';
+import type { ArchiveManifest } from './archiveManifest';
+import { isNotableOnly, lastRecordDay, overlapsCanadianGap } from './coverage';
+import type { Outbreak } from './tornado';
+import type { TornadoQuery } from './tornadoQuery';
+
+/** What a search asked for, and what the archive could answer it from. */
+export interface SearchScope {
+  query: TornadoQuery;
+  manifest: ArchiveManifest;
+  /** Those that the search touches. */
+  countries: readonly Country[];
+  outbreak: Outbreak | undefined;
+}
+
+export interface SearchNote {
+  title: string;
+  detail: string;
+}
+
+/** Each reason why a search's total may be short. */
+export function searchNotes(
+  { t }: Wording,
+  { query, manifest, countries, outbreak }: SearchScope,
+): SearchNote[] {
+  const notes: SearchNote[] = [];
+  if (isNotableOnly(manifest)) {
+    const detail = outbreak
+      ? t('story:coverage.partialOutbreak', { count: outbreak.eventIds.length, total: outbreak.tornadoCount })
+      : t('story:coverage.notableDetail');
+    notes.push({ title: t('story:coverage.notableTitle'), detail });
+  }
+  if (
+    countries.includes('CA') &&
+    overlapsCanadianGap(outbreak ? { from: outbreak.startDate, to: outbreak.endDate } : query)
+  ) {
+    notes.push({ title: t('tornadoes:incomplete'), detail: t('story:coverage.canadianGaps') });
+  }
+  if (countries.length === 0) {
+    notes.push({ title: t('story:coverage.outsideTitle'), detail: t('story:coverage.outsideDetail') });
+  }
+  return notes;
+}
+
+/** The caption of a total: "Records end Aug 27, 2026". Null where no record covers the search. */
+export function recordsEnd({ t, format }: Wording, { manifest, countries }: SearchScope): string | null {
+  if (isNotableOnly(manifest)) return t('story:coverage.notableTotal');
+  const ends = countries.flatMap(country => {
+    const day = lastRecordDay(manifest, country);
+    if (day === undefined) return [];
+    const date = format.day(day);
+    return countries.length === 1
+      ? date
+      : t('story:coverage.endIn', { date, country: t(`common:country.${country}`) });
+  });
+  return ends.length === 0 ? null : t('story:coverage.recordsEnd', { ends: ends.join(', ') });
+}

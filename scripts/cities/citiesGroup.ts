@@ -4,20 +4,18 @@ import { encodeCity, type CityIndex } from '../../src/utils/places/cityTable';
 import { nameEntry } from '../../src/utils/places/nameIndex';
 import { nameWords } from '../../src/utils/places/nameWords';
 import type { City } from '../../src/utils/places/place';
+import { cluster } from '../archive/catalogue/cluster';
 import type { AssetFiles, AssetGroup } from '../assets/assetGroup';
 import { spellings } from './spellings';
 
 const MAX_TOWNS_PER_AREA = 300;
 const INITIALS = 'abcdefghijklmnopqrstuvwxyz0123456789';
 
-/** Halves the towns across their longer side until each part is small. */
 function splitIntoAreas(towns: City[]): City[][] {
-  if (towns.length <= MAX_TOWNS_PER_AREA) return [towns];
-  const [west, south, east, north] = boundsOf(towns.map(toPosition));
-  const axis = east - west > north - south ? 'lon' : 'lat';
-  const sorted = towns.toSorted((a, b) => a[axis] - b[axis]);
-  const half = Math.ceil(sorted.length / 2);
-  return [sorted.slice(0, half), sorted.slice(half)].flatMap(splitIntoAreas);
+  return cluster(
+    towns.map(town => ({ ...town, bounds: boundsOf([toPosition(town)]) })),
+    MAX_TOWNS_PER_AREA,
+  );
 }
 
 /** An entry for each spelling of the name, from each of its words on. */

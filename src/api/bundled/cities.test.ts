@@ -119,3 +119,9 @@ test('every one of over 32,000 towns has a named region and a real zone', async 
   expect(towns.filter(town => regionName(town.region) === town.region)).toEqual([]);
   expect(towns.filter(town => !/^(America|Pacific)\//.test(town.timeZone))).toEqual([]);
 });
+
+test('a search around Toledo touches Canada only once it reaches across the lake', async () => {
+  const centre = { lat: 41.66, lon: -83.56 };
+  expect(await cities.countriesNear({ centre, radiusKm: 10 })).toEqual(['US']);
+  expect(await cities.countriesNear({ centre, radiusKm: 80 })).toEqual(['US', 'CA']);
+});

@@ -1,18 +1,19 @@
-import { isInsideArea } from '../../utils/geo/area';
+import { distanceToAreaKm, isInsideArea } from '../../utils/geo/area';
 import { boundsAround } from '../../utils/geo/bounds';
+import type { Circle } from '../../utils/geo/circle';
 import { distanceKm } from '../../utils/geo/distance';
 import type { Bounds, Point } from '../../utils/geo/point';
 import { readCityQuery } from '../../utils/places/cityQuery';
 import { decodeCity, type Borders, type CityIndex } from '../../utils/places/cityTable';
 import { searchNameIndex } from '../../utils/places/nameIndex';
 import { namePoint } from '../../utils/places/namePoint';
-import { COUNTRIES, type City, type Locality } from '../../utils/places/place';
+import { COUNTRIES, type City, type Country, type Locality } from '../../utils/places/place';
 import type { Assets } from '../ports';
 
 /** The last reaches a town from the top of the Arctic. */
 const LOCATE_RADII_KM = [20, 80, 300, 1500];
-/** The border outline puts a few riverside towns on the wrong bank, so in a town's center the table wins. */
-const TOWN_CENTER_KM = 0.4;
+/** The border outline puts a few riverside towns on the wrong bank, so in a town's centre the table wins. */
+const TOWN_CENTRE_KM = 0.4;
 
 export interface Cities {
   /** Up to ten suggestions: exact names first, then the biggest places. */
@@ -21,6 +22,8 @@ export interface Cities {
   locate(point: Point): Promise<Locality | null>;
   /** The towns in a box, biggest first, without neighborhoods. */
   within(bounds: Bounds): Promise<City[]>;
+  /** The countries that a circle touches. */
+  countriesNear(circle: Circle): Promise<Country[]>;
 }
 
 const overlap = (a: Bounds, b: Bounds): boolean =>
@@ -57,12 +60,12 @@ export function createCities(assets: Assets): Cities {
 
   async function around(point: Point, radiusKm: number): Promise<City[]> {
     // The western Aleutians lie across the date line from every town.
-    const center = { lat: point.lat, lon: point.lon > 0 ? point.lon - 360 : point.lon };
-    return (await within(boundsAround(center, radiusKm))).filter(town => distanceKm(point, town) <= radiusKm);
+    const centre = { lat: point.lat, lon: point.lon > 0 ? point.lon - 360 : point.lon };
+    return (await within(boundsAround(centre, radiusKm))).filter(town => distanceKm(point, town) <= radiusKm);
   }
 
   async function locate(point: Point): Promise<Locality | null> {
-    const [borders, here] = await Promise.all([readBorders(), around(point, TOWN_CENTER_KM)]);
+    const [borders, here] = await Promise.all([readBorders(), around(point, TOWN_CENTRE_KM)]);
     const country = COUNTRIES.find(code => isInsideArea(point, borders[code]));
     if (here.length > 0 || country === undefined) return namePoint(point, here);
     for (const radiusKm of LOCATE_RADII_KM) {
@@ -72,5 +75,10 @@ export function createCities(assets: Assets): Cities {
     return null;
   }
 
-  return { search, locate, within };
+  async function countriesNear({ centre, radiusKm }: Circle): Promise<Country[]> {
+    const borders = await readBorders();
+    return COUNTRIES.filter(code => distanceToAreaKm(centre, borders[code]) <= radiusKm);
+  }
+
+  return { search, locate, within, countriesNear };
 }

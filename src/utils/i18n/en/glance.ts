@@ -1,1 +1,52 @@
-export const glance = {} as const;
+export const glance = {
+  question: { nearestTornado: 'Nearest past tornado', outlook: 'Tornado outlook', alerts: 'Active alerts' },
+  closeAnswer: 'Close answer',
+  noPlace: 'Choose a place in Stormwake first, then ask again.',
+  list: '{{others}} and {{last}}',
+  nearest: {
+    rated: 'The nearest tornado on record to {{place}} was an {{rating}} on {{date}}.',
+    unrated: 'The nearest tornado on record to {{place}} was an unrated one on {{date}}.',
+    path: 'Its path came within {{distance}}.',
+    touchdown: 'It touched down within {{distance}}.',
+    notableOnly: 'This covers notable tornadoes only.',
+    canadianGaps: 'Canadian records have gaps before 1980 and from 2010 to 2016.',
+  },
+  alerts: {
+    none: 'No active alerts for {{place}}.',
+    here: '{{event}} for {{place}} until {{end}}.',
+    takeCover: 'Take cover now.',
+    others: 'Also active for {{place}}: {{events}}.',
+    nearby: 'Tornado Warning {{distance}} from {{place}} until {{end}}.',
+    nearbyUnplaced: 'Tornado Warning near {{place}} until {{end}}.',
+    noEnd: 'further notice',
+    failed: 'Could not check alerts for {{place}}.',
+    lastCheck: 'The last check was at {{time}}.',
+    nearbyFailed: 'Could not check for tornado warnings near {{place}}.',
+  },
+  outlook: {
+    risk: 'Today’s outlook for {{place}}: {{category}}. The chance of a tornado in the area is {{chance}}.',
+    noRisk: 'Today’s outlook has no thunderstorms near {{place}}.',
+    veryLow: 'very low',
+    failed: 'Could not check the outlook for {{place}}.',
+    stale: 'That is from {{time}}; Stormwake could not check for a newer one.',
+    score: 'Tornado potential for {{place}} is {{score}} out of 10, {{band}}.',
+    scoreAsOf: 'Tornado potential for {{place}} was {{score}} out of 10, {{band}}, at {{time}}.',
+    noScore: 'Could not check the tornado potential for {{place}}.',
+    informational: 'The score is informational, not a warning.',
+    uncalibrated: 'The score is informational, and uncalibrated in Canada.',
+  },
+  card: {
+    uncalibrated: 'Potential, uncalibrated',
+    updated: 'Updated {{time}}',
+    stale: 'Stale · {{time}}',
+    noData: 'No recent data',
+    noPlace: 'Choose a place',
+    badge: { warning: 'Warning', nearby: 'Nearby', watch: 'Watch', unchecked: 'Alerts?', stale: 'Stale' },
+  },
+  help: {
+    title: 'Widgets and shortcuts',
+    ios: 'Touch and hold the Home Screen, Lock Screen or watch face, choose Edit or Customize, and add Stormwake. Ask Siri “Any alerts in Stormwake?”, “Tornado outlook in Stormwake” or “Nearest tornado in Stormwake”. All three are in Shortcuts and can go on the Action button.',
+    android:
+      'Touch and hold the home screen, choose Widgets, and add Stormwake. Touch and hold the Stormwake icon to ask for active alerts, the tornado outlook or the nearest past tornado. Drag one to the home screen to keep it there.',
+  },
+} as const;

@@ -1,17 +1,14 @@
 import { IEM_ORIGIN } from '../../../src/api/providers/iem/iemAddresses';
 import type { DemoAgency, DemoReply } from '../scenario';
 import { LINE_PATH, lineReply, NO_RECORD, readLineQuery, rowsOnLine, TEXT_PATH } from './lineQuery';
-import { NO_RECORDINGS_STATUS, RECORDINGS_ROUTE } from './recordingsRoute';
 import { showcaseWarnings, STAND_IN_TEXT } from './showcaseWarnings';
 
 /** Null without recordings, or without a dev server to ask for them, as under Jest. */
 async function fromRecordings({ pathname, search }: URL): Promise<DemoReply | null> {
   if (typeof document === 'undefined') return null;
-  const response = await fetch(RECORDINGS_ROUTE + pathname + search).catch(() => null);
+  const response = await fetch(pathname + search).catch(() => null);
   if (response === null) return NO_RECORD;
-  return response.status === NO_RECORDINGS_STATUS
-    ? null
-    : { status: response.status, body: await response.text() };
+  return response.status === 204 ? null : { status: response.status, body: await response.text() };
 }
 
 function fromShowcases(url: URL): DemoReply {

@@ -18,8 +18,10 @@ function keyOf({ properties }: WarningFeature): string {
   return [properties.product_id, properties.phenomena, properties.eventid].join();
 }
 
+export type RecordedArchive = (url: URL) => DemoReply;
+
 /** Answers as the warning archive does, from a folder of recordings. */
-export function createRecordedArchive(folder: string): (url: URL) => DemoReply {
+export function createRecordedArchive(folder: string): RecordedArchive {
   const readJson = (file: string): unknown => JSON.parse(readFileSync(join(folder, file), 'utf8'));
   const replays = readJson('replays-index.json') as { file: string; request: string }[];
   const replayQueries = replays.map(({ request }) => readLineQuery(new URL(request, 'file:')));

@@ -1,6 +1,6 @@
 import type { Translate } from '../../../utils/i18n/createI18n';
 import type { HistoricWarning } from '../../../utils/replay/historicWarning';
-import { warningLevel } from '../../../utils/replay/warnings/warningLevel';
+import { warningLevel, type WarningTags } from '../../../utils/replay/warnings/warningLevel';
 import type { MapArea } from '../map/protocol';
 import { tokens } from '../theme/theme';
 
@@ -9,7 +9,10 @@ const { severeThunderstorm: severe, tornado, pds, emergency } = tokens.warningPo
 export const WARNING_LOOKS = { severe, tornado, pds, emergency };
 
 /** A warning as the map draws it. The two gravest levels carry their name, so that color is not the only sign. */
-export function warningArea(warning: HistoricWarning, t: Translate): MapArea {
+export function warningArea(
+  warning: WarningTags & Pick<HistoricWarning, 'id' | 'polygon'>,
+  t: Translate,
+): MapArea {
   const level = warningLevel(warning);
   const { badge, onBadge, ...outline } = WARNING_LOOKS[level];
   const isNamed = level === 'pds' || level === 'emergency';

@@ -6,10 +6,10 @@ export const warnings = {
     emergency: 'Tornado Emergency',
   },
   short: { severe: 'Severe', tornado: 'Warning', pds: 'PDS', emergency: 'Emergency' },
+  tag: { pds: 'PDS', emergency: 'Tornado Emergency' },
   meaning: {
-    pds: 'PDS stands for Particularly Dangerous Situation: forecasters expected considerable damage.',
-    emergency:
-      'A Tornado Emergency is the gravest warning: a severe threat to life, with catastrophic damage.',
+    pds: 'Particularly Dangerous Situation: forecasters expected considerable damage.',
+    emergency: 'The gravest warning: a severe threat to life, with catastrophic damage.',
   },
   notLoaded: 'Warnings not loaded',
   notOnRecord: {
@@ -23,8 +23,7 @@ export const warnings = {
     office: 'NWS office {{office}} · No. {{number}}',
     issued: 'Issued',
     expired: 'Expired',
-    replaced: 'Replaced by an update',
-    map: 'Map of the warned area and the tornado’s path',
+    replaced: 'Only this version ended then. Updates kept the warning in force until at least {{time}}.',
     text: 'Original text',
     textNotLoaded: 'Text not loaded',
     textNotOnRecord: 'The text of this warning is not on record',

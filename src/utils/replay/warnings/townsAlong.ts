@@ -4,14 +4,14 @@ import { distanceKm } from '../../geo/distance';
 import { toPoint, toPosition, type Bounds } from '../../geo/point';
 import type { City } from '../../places/place';
 import { timeAtKm, type Passage } from '../passage';
+import type { Arrival } from './leadTime';
 
 /** The table has only a town's center, and its edge can be some way nearer the path. */
-export const TOWN_REACH_KM = 5;
+const TOWN_REACH_KM = 5;
 
-export interface PassedTown {
+/** A town, with the point and the time at which the tornado was nearest to it. */
+interface PassedTown extends Arrival {
   town: City;
-  /** When the tornado was nearest, and how near. */
-  timeMs: number;
   distanceKm: number;
 }
 
@@ -31,7 +31,7 @@ export function townsAlong(passage: Passage, towns: City[]): PassedTown[] {
       const nearest = toPoint(point);
       const before = waypoints[index] ?? waypoints[0];
       const timeMs = timeAtKm(passage, before.km + distanceKm(before, nearest));
-      return { town, timeMs, distanceKm: distanceKm(town, nearest) };
+      return { town, point: nearest, timeMs, distanceKm: distanceKm(town, nearest) };
     })
     .filter(passed => passed.distanceKm <= TOWN_REACH_KM)
     .sort((a, b) => a.timeMs - b.timeMs);

@@ -1,0 +1,52 @@
+import type { Share } from '../../api/ports';
+import type { Point } from '../../utils/geo/point';
+import { appLink } from '../../utils/glance/appLink';
+import { joinFacts, type Wording } from '../../utils/i18n/wording';
+import { recordedGroundTimeMs } from '../../utils/replay/groundTime';
+import type { TornadoRecord } from '../../utils/tornadoes/tornado';
+import { tornadoTitle } from '../../utils/tornadoes/tornadoTitle';
+
+/** The local clock times of the start and the end, each null unless it is on record. */
+export function clockTimes(
+  { format }: Wording,
+  record: TornadoRecord,
+): { start: string | null; end: string | null } {
+  const { startTimeMs, isTimeKnown, timeZone } = record;
+  const clockAfter = (elapsedMs: number | null): string | null =>
+    isTimeKnown && elapsedMs !== null ? format.time(startTimeMs + elapsedMs, timeZone) : null;
+  return { start: clockAfter(0), end: clockAfter(recordedGroundTimeMs(record)) };
+}
+
+/** "May 20, 2013 · 14:56–15:35 CDT" */
+export function dateAndTime(wording: Wording, record: TornadoRecord): string {
+  const { t, format } = wording;
+  const { startTimeMs, timeZone } = record;
+  const { start, end } = clockTimes(wording, record);
+  const span = end === null ? start : `${start}–${end}`;
+  return joinFacts(
+    format.date(startTimeMs, timeZone),
+    span === null ? t('event:timeUnknown') : `${span} ${format.zone(startTimeMs, timeZone)}`,
+  );
+}
+
+/** "35.284° N, 97.628° W" */
+export function coordinates({ t, format }: Wording, { lat, lon }: Point): string {
+  return [
+    t(lat < 0 ? 'event:hemisphere.south' : 'event:hemisphere.north', {
+      degrees: format.number(Math.abs(lat), 3),
+    }),
+    t(lon < 0 ? 'event:hemisphere.west' : 'event:hemisphere.east', {
+      degrees: format.number(Math.abs(lon), 3),
+    }),
+  ].join(', ');
+}
+
+export function shareContent({ t, format }: Wording, record: TornadoRecord): Parameters<Share['share']>[0] {
+  const title = tornadoTitle(t, record);
+  const date = format.date(record.startTimeMs, record.timeZone, 'long');
+  return {
+    title,
+    message: t('event:shareMessage', { title, rating: record.rating, date }),
+    url: appLink(['event', record.id]),
+  };
+}

@@ -2,8 +2,12 @@ export const alerts = {
   title: 'Alerts',
   noPlace: 'Choose a place to see the official alerts in force there.',
   empty: 'No active alerts for this place',
-  emptyDetail: 'Checked with {{agency}}. Stormwake keeps checking while it is open.',
-  checking: 'Checking alerts',
+  emptyDetail: 'Stormwake keeps checking while it is open.',
+  unknown: {
+    title: 'A warning could be in force',
+    detail:
+      'Until alerts can be checked, rely on a weather radio, local stations and your phone’s emergency alerts.',
+  },
   checkedAt: 'checked at {{time}}',
   active: '{{count}} active',
   count_one: '{{count}} alert',
@@ -15,13 +19,13 @@ export const alerts = {
   partlyRead: 'Some alerts could not be read',
   nearby: {
     heading: 'Nearby',
+    stayReady: 'The warning nearby could be extended. Be ready to take cover.',
     short: 'Warning nearby',
     title: 'Tornado Warning {{distance}} away',
     titleUnplaced: 'Tornado Warning nearby',
     notChecked: 'Nearby warnings not checked',
   },
   agency: { US: 'National Weather Service', CA: 'Environment Canada' },
-  agencyInSentence: { US: 'the National Weather Service', CA: 'Environment Canada' },
   credit: {
     US: 'Source: National Weather Service',
     CA: 'Data Source: Environment and Climate Change Canada',
@@ -42,7 +46,7 @@ export const alerts = {
     catastrophic: 'Catastrophic damage',
     considerable: 'Considerable damage',
   },
-  areas: { two: '{{first}} and {{second}}', many: '{{first}}; {{second}} and {{count}} more' },
+  areas: { two: '{{first}} and {{second}}', many: '{{first}} and {{count}} more areas' },
   expiresIn: 'Expires in',
   expiresInDuration: 'Expires in {{duration}}',
   noEnd: 'Until further notice',

@@ -9,6 +9,8 @@ export interface RiskDescription {
   title: string;
   /** "Numerous severe storms possible near Moore" */
   meaning: string;
+  /** Inside a hatched area: "Up to EF3 possible". */
+  intensity?: string;
   /** The risk level: "3", "of 5". */
   figure: { value: string; unit: string } | null;
 }
@@ -28,7 +30,12 @@ function describeCategory({ category }: PlaceRisk, place: string, { t }: Wording
   };
 }
 
-function describeChance(hazard: Hazard, percent: number, place: string, wording: Wording): RiskDescription {
+function describeChance(
+  hazard: Hazard,
+  { probabilityPct: percent, intensity }: PlaceRisk,
+  place: string,
+  wording: Wording,
+): RiskDescription {
   const { t, format } = wording;
   const risk = t(`outlooks:hazard.${hazard}.risk`);
   return {
@@ -37,6 +44,7 @@ function describeChance(hazard: Hazard, percent: number, place: string, wording:
         ? t('outlooks:chanceUnder', { percent: LOWEST_CONTOUR_PCT[hazard], risk })
         : t('outlooks:chance', { percent, risk }),
     meaning: t(`outlooks:hazard.${hazard}.meaning`, { place, reach: format.distance(REACH_KM).spoken }),
+    ...(intensity && { intensity: describeIntensity(hazard, intensity, wording) }),
     figure: null,
   };
 }
@@ -60,5 +68,5 @@ export function describeRisk(
   const risk = riskAt(outlook, place);
   return outlook.layer === 'categorical'
     ? describeCategory(risk, place.name, wording)
-    : describeChance(outlook.layer, risk.probabilityPct, place.name, wording);
+    : describeChance(outlook.layer, risk, place.name, wording);
 }

@@ -4,7 +4,7 @@ import { fetchedOf } from '../time/reading';
 import { coverageOf } from './coverage';
 import { describeIngredients } from './describeIngredients';
 import { environmentAt } from './environmentAt';
-import { floorToHours, forecastHours } from './modelHour';
+import { forecastHours } from './modelHour';
 import type { HourScore, PotentialScore } from './potentialScore';
 import { lastValue, type Situation } from './potentialSources';
 import { scoreEnvironment } from './score';
@@ -17,12 +17,13 @@ function scoreHour(situation: Situation, startMs: number, wording: Wording): Hou
   const modelHours = [lastValue(sources.model), ...(lastValue(sources.forecast) ?? [])];
   const hour = modelHours.find(candidate => candidate?.timeMs === startMs);
   if (hour === undefined)
-    return floor && { score: FLOOR_SCORE, coverage: null, ingredients: [], run: null, floor };
+    return floor && { startMs, score: FLOOR_SCORE, coverage: null, ingredients: [], run: null, floor };
 
   const environment = environmentAt(situation, hour, timeMs);
   const { score, subScores } = scoreEnvironment(environment);
   const expectsReports = isContiguousUs(place);
   return {
+    startMs,
     score: floor ? Math.max(score, FLOOR_SCORE) : score,
     coverage: coverageOf(hour.model, subScores, expectsReports),
     ingredients: describeIngredients({ environment, subScores, expectsReports }, wording),
@@ -45,7 +46,6 @@ export function assessPotential(situation: Situation, wording: Wording): Potenti
     ...current,
     placeId: place.id,
     computedAtMs: current.run && fetched ? fetched.fetchedAtMs : nowMs,
-    startMs: floorToHours(nowMs),
     hours,
     hourly: hours.map(hour => hour && hour.score),
     calibrated: place.country !== 'CA',

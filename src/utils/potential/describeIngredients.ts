@@ -1,7 +1,7 @@
 import type { Wording } from '../i18n/wording';
 import { MINUTE_MS } from '../time/durations';
 import type { AirIngredient } from './airIngredients';
-import { airReason } from './airReasons';
+import { airReason } from './airReason';
 import type { Environment, NearbyReport } from './environment';
 import { modelStorms, strongestLift } from './lift';
 import type { Ingredient } from './potentialScore';
@@ -30,8 +30,12 @@ function airSentence(ingredient: AirIngredient, environment: Environment, { t }:
   });
 }
 
-function modelStormsWord(environment: Environment, sub: number): 'none' | 'starved' | 'some' | 'strong' {
-  const storms = modelStorms(environment) ?? 0;
+function modelStormsWord(
+  environment: Environment,
+  sub: number,
+): 'silent' | 'none' | 'starved' | 'some' | 'strong' {
+  const storms = modelStorms(environment);
+  if (storms === null) return 'silent';
   if (storms === 0) return 'none';
   if (sub < storms / 2) return 'starved';
   return storms < STRONG_MODEL_STORMS ? 'some' : 'strong';
@@ -40,9 +44,8 @@ function modelStormsWord(environment: Environment, sub: number): 'none' | 'starv
 function describeLift(environment: Environment, { t }: Wording): Description {
   const { watch, outlookCategory, tornadoProbabilityPct } = environment;
   const lift = strongestLift(environment);
-  switch (lift?.source) {
-    case undefined:
-      return named(t('potential:unavailable'), t('potential:lift.missing'));
+  if (lift === null) return named(t('potential:unavailable'), t('potential:lift.missing'));
+  switch (lift.sub > 0 ? lift.source : 'model') {
     case 'watch':
       return named(t(`potential:lift.watchName.${watch ?? 'severe'}`), t('potential:lift.watch'));
     case 'discussion':

@@ -56,7 +56,7 @@ export function strongestLift(environment: Environment): LiftSign | null {
   const signs: [LiftSign['source'], number | null | undefined][] = [
     ['watch', watch && WATCH_LIFT[watch]],
     ['discussion', discussion && DISCUSSION_LIFT[discussion]],
-    ['tornadoChance', chance && TORNADO_CHANCE_LIFT.find(({ fromPct }) => chance >= fromPct)?.sub],
+    ['tornadoChance', TORNADO_CHANCE_LIFT.find(({ fromPct }) => chance !== null && chance >= fromPct)?.sub],
     ['category', outlookCategory && CATEGORY_LIFT[outlookCategory]],
     ['model', modelLift(environment)],
   ];

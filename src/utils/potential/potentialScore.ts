@@ -15,6 +15,7 @@ export interface Ingredient {
 
 /** An hour that only a tornado warning speaks for has no model, no coverage and no ingredients. */
 export interface HourScore {
+  startMs: number;
   score: number;
   coverage: Coverage | null;
   ingredients: Ingredient[];
@@ -28,8 +29,6 @@ export interface PotentialScore extends HourScore {
   placeId: string;
   /** When its model data was fetched. */
   computedAtMs: number;
-  /** The start of the first of the six hours. */
-  startMs: number;
   /** Six hours from the current one. Null where nothing is known of an hour. */
   hours: (HourScore | null)[];
   /** The scores of `hours`. */

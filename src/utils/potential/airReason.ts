@@ -2,7 +2,7 @@ import { airFactors, type AirFactors, type AirIngredient } from './airIngredient
 import type { Air } from './environment';
 
 /** A factor from here up is not what holds a sub-score down. */
-const AMPLE = 0.7;
+const AMPLE = 0.6;
 
 type Factor = keyof AirFactors;
 

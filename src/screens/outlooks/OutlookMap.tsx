@@ -1,0 +1,59 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { boundsAround } from '../../utils/geo/bounds';
+import type { OutlookArea, OutlookProduct } from '../../utils/outlooks/outlook';
+import type { Place } from '../../utils/places/place';
+import { useWording } from '../shared/hooks/useWording';
+import { MapView } from '../shared/map/MapView';
+import type { MapArea, MapMarker } from '../shared/map/protocol';
+import { useTheme, type Theme } from '../shared/theme/theme';
+import { HATCH_DENSITY } from './hatching';
+
+const VIEW_RADIUS_KM = 750;
+
+function toMapArea(level: OutlookArea, id: string, { scheme, colors }: Theme): MapArea {
+  const { area, fill, stroke } = level;
+  if (level.kind === 'intensity') {
+    return {
+      id,
+      area,
+      fill,
+      fillOpacity: 0,
+      stroke: colors.text,
+      width: 1,
+      hatch: HATCH_DENSITY[level.intensity],
+    };
+  }
+  // The agency's outlines are chosen for white paper, and vanish on a dark map.
+  const paint = scheme === 'light' ? { fillOpacity: 0.75, stroke } : { fillOpacity: 0.5, stroke: fill };
+  return { id, area, fill, width: 1.25, ...paint };
+}
+
+interface Props {
+  product: OutlookProduct;
+  areas: OutlookArea[] | undefined;
+  place: Place;
+  covered: { top: number; bottom: number };
+}
+
+export function OutlookMap({ product, areas, place: { lat, lon, name }, covered }: Props): ReactNode {
+  const { t } = useWording();
+  const theme = useTheme();
+  return (
+    <MapView
+      label={t('outlooks:mapLabel', { day: product.day, layer: t(`outlooks:layer.${product.layer}`) })}
+      frame={useMemo(() => boundsAround({ lat, lon }, VIEW_RADIUS_KM), [lat, lon])}
+      areas={useMemo(
+        () => areas?.map((level, index) => toMapArea(level, `${level.kind}-${index}`, theme)),
+        [areas, theme],
+      )}
+      markers={useMemo(
+        (): MapMarker[] => [{ id: 'place', look: 'place', point: { lat, lon }, label: name }],
+        [lat, lon, name],
+      )}
+      buttons={['recentre']}
+      covered={covered}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

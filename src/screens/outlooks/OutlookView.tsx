@@ -1,0 +1,62 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { outlookFeed } from '../../api/feeds/outlookFeed';
+import { productFor } from '../../utils/outlooks/outlook';
+import type { Place } from '../../utils/places/place';
+import { fetchedOf } from '../../utils/time/reading';
+import { Fill } from '../shared/components/Fill';
+import { Panel } from '../shared/components/Panel';
+import { ReadingView } from '../shared/components/ReadingView';
+import { useFeed } from '../shared/hooks/useFeed';
+import { useWording } from '../shared/hooks/useWording';
+import { PlaceNotice } from '../shared/places/PlaceNotice';
+import { spacing } from '../shared/theme/theme';
+import { OutlookMap } from './OutlookMap';
+import { OutlookPicker, type PickerProps } from './OutlookPicker';
+import { OutlookSummary } from './OutlookSummary';
+
+export function OutlookView({ place, choice, onChoose }: PickerProps & { place: Place }): ReactNode {
+  const { t } = useWording();
+  const product = productFor(choice.day, choice.layer);
+  const reading = useFeed(outlookFeed, product, useIsFocused());
+  const [top, setTop] = useState(0);
+  const [bottom, setBottom] = useState(0);
+  return (
+    <Fill style={styles.screen}>
+      <OutlookMap
+        product={product}
+        areas={fetchedOf(reading.state)?.value.areas}
+        place={place}
+        covered={{ top, bottom }}
+      />
+      <View
+        onLayout={event => setTop(event.nativeEvent.layout.height)}
+        style={[styles.picker, { paddingTop: useSafeAreaInsets().top }]}
+      >
+        <OutlookPicker choice={choice} onChoose={onChoose} />
+      </View>
+      <Panel onLayout={event => setBottom(event.nativeEvent.layout.height)} style={styles.panel}>
+        <ScrollView
+          tabIndex={0}
+          contentContainerStyle={[styles.content, reading.state.status === 'loading' && styles.reserved]}
+        >
+          <PlaceNotice />
+          <ReadingView reading={reading} failureTitle={t('outlooks:failed')} timeZone={place.timeZone}>
+            {outlook => <OutlookSummary outlook={outlook} place={place} />}
+          </ReadingView>
+        </ScrollView>
+      </Panel>
+    </Fill>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { justifyContent: 'space-between' },
+  picker: { pointerEvents: 'box-none' },
+  panel: { maxHeight: '50%' },
+  content: { gap: spacing.md, padding: spacing.gutter, paddingBottom: spacing.sm },
+  // About the height of a summary, so that the map does not jump when one arrives.
+  reserved: { minHeight: 216 },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { describeRisk } from '../../utils/outlooks/describeRisk';
+import type { Outlook } from '../../utils/outlooks/outlook';
+import type { PlaceRisk } from '../../utils/outlooks/riskAt';
+import type { Place } from '../../utils/places/place';
+import { MINUTE_MS } from '../../utils/time/durations';
+import { Fill } from '../shared/components/Fill';
+import { Row } from '../shared/components/Row';
+import { Text } from '../shared/components/Text';
+import { useNow } from '../shared/hooks/useClockSelector';
+import { useWording } from '../shared/hooks/useWording';
+import { radius, spacing, tokens } from '../shared/theme/theme';
+import { useColor, type Color } from '../shared/theme/useColor';
+
+const PLAIN = { banner: 'surfaceRaised', onBanner: 'text' };
+
+function bannerColors({ areas }: Outlook, risk: PlaceRisk): { banner: Color; onBanner: Color } {
+  if (risk.category) return tokens.outlook[risk.category];
+  const chance = areas.find(level => level.kind === 'probability' && level.percent === risk.probabilityPct);
+  return chance ? { banner: chance.fill, onBanner: tokens.outlook.TSTM.text } : PLAIN;
+}
+
+export function RiskBanner({
+  outlook,
+  place,
+  risk,
+}: {
+  outlook: Outlook;
+  place: Place;
+  risk: PlaceRisk;
+}): ReactNode {
+  const wording = useWording();
+  const nowMs = useNow(MINUTE_MS);
+  const { title, meaning, intensity, figure } = describeRisk(outlook, place, nowMs, wording);
+  const { banner, onBanner } = nowMs < outlook.validToMs ? bannerColors(outlook, risk) : PLAIN;
+  return (
+    <Row
+      testID="outlook-risk"
+      accessible
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: useColor(banner) }]}
+    >
+      <Fill>
+        <Text variant="title" color={onBanner}>
+          {title}
+        </Text>
+        <Text variant="footnote" color={onBanner}>
+          {meaning}
+        </Text>
+        {intensity !== undefined && (
+          <Text variant="label" color={onBanner}>
+            {intensity}
+          </Text>
+        )}
+      </Fill>
+      {figure && (
+        <Text variant="display" color={onBanner}>
+          {figure.value}
+          <Text variant="footnote" color={onBanner}>{` ${figure.unit}`}</Text>
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radius.banner },
+});

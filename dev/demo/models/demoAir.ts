@@ -6,7 +6,7 @@ const QUIET = { cape: 0, cin: 0, shearMs: 8, srh01: 30, tempC: 19, dewpointC: 8,
 
 export type DemoAir = typeof QUIET;
 
-const SPENT = { cape: 1000, cin: -130, shearMs: 21, srh01: 95, tempC: 21, dewpointC: 17, storminess: 0.3 };
+const SPENT = { cape: 1000, cin: -150, shearMs: 21, srh01: 95, tempC: 21, dewpointC: 17, storminess: 0.3 };
 
 /** From the current hour: supercells peak in two hours, and then the cap returns. */
 const SEVERE_HOURS: DemoAir[] = [

@@ -84,5 +84,5 @@ export async function fetchMesoscaleText(transport: Transport, number: number): 
   const concerning = /^ *Concerning\.\.\.(.+)/m.exec(file)?.[1];
   if (concerning === undefined) throw new RangeError('Not a mesoscale discussion');
   const body = file.replace(/^[^]*?(?=Mesoscale Discussion \d)|(\.\.\.Please see|ATTN\.\.\.)[^]*/g, '');
-  return { concerning: concerning.trim(), text: reflow(body).join('\n\n') };
+  return { concerning: concerning.replace(/[.\s]+$/, ''), text: reflow(body).join('\n\n') };
 }

@@ -1,0 +1,199 @@
+import { createTestPotential } from '../../../test/fakes/createTestPotential';
+import { anchorage, detroit, moore, toronto } from '../../../test/fixtures/places';
+import {
+  mesoscaleLayer,
+  outlookFeature,
+  outlookFile,
+  reportsFile,
+  squareAround,
+} from '../../../test/fixtures/spc';
+import { HOUR_MS, MINUTE_MS } from '../../utils/time/durations';
+
+const DOWN = { status: 503, body: '' };
+const ALL_MODELS = /nomads|GetFeatureInfo/;
+const KM_PER_DEGREE = 110.95;
+
+const alertReply = (event, ends, geometry = null) => ({
+  features: [
+    {
+      geometry,
+      properties: {
+        id: event,
+        event,
+        status: 'Actual',
+        messageType: 'Alert',
+        sent: '2026-05-06T21:15:00Z',
+        expires: ends,
+        ends,
+      },
+    },
+  ],
+});
+
+/** A tornado warning until 22:10 UTC, whose nearest edge is this far north of Moore. */
+function warnNorthOfMoore(http, km) {
+  const ring = squareAround({ lat: moore.lat + km / KM_PER_DEGREE + 0.2, lon: moore.lon }, 0.2);
+  http.reply(
+    'event=Tornado',
+    alertReply('Tornado Warning', '2026-05-06T22:10:00Z', { type: 'Polygon', coordinates: [ring] }),
+  );
+}
+
+const overMoore = (label, times) => outlookFile(outlookFeature(label, [[squareAround(moore, 1)]], times));
+const subsByHour = ({ hours }, key) => hours.map(hour => hour.ingredients.find(each => each.key === key).sub);
+
+test.each([moore, detroit, toronto, anchorage])(
+  'the demo weather scores High or Low at $name',
+  async place => {
+    const severe = await createTestPotential('severe').scoreAt(place);
+    expect(severe).toMatchObject({
+      placeId: place.id,
+      calibrated: place !== toronto,
+      isFloorUnchecked: false,
+    });
+    expect(severe.hourly[2]).toBeGreaterThanOrEqual(9);
+    expect(severe.hourly[5]).toBeLessThanOrEqual(5);
+    expect((await createTestPotential('quiet').scoreAt(place)).hourly).toEqual([1, 1, 1, 1, 1, 1]);
+  },
+);
+
+describe('coverage', () => {
+  test.each([
+    ['full', 'nothing', moore, /^$/],
+    ['regional', 'HRRR', moore, /hrrr/],
+    ['global', 'HRRR and RDPS', moore, /hrrr|RDPS/],
+    ['regional', 'the storm reports', moore, /climo/],
+    ['global', 'HRRR and the storm reports', moore, /hrrr|climo/],
+    ['full', 'the outlook', moore, /otlk|outlks/],
+    ['full', 'the discussions', moore, /mesoscale|spc_mcd/],
+    ['full', 'the alerts', moore, /alerts/],
+    ['regional', 'all but the models', moore, /spc|weather\.(noaa\.)?gov/],
+    ['regional', 'nothing in Canada', toronto, /^$/],
+    ['regional', 'the CIN layer', toronto, /ML-CIN/],
+    ['global', 'the thunder layer', toronto, /Thunderstorm-Prob/],
+    ['global', 'the helicity layer', toronto, /Helicity/],
+    ['global', 'GFS in Alaska', anchorage, /gfs/],
+  ])('is %s with %s down', async (coverage, _name, place, pattern) => {
+    const { http, scoreAt } = createTestPotential('quiet');
+    http.on(pattern, DOWN);
+    expect((await scoreAt(place)).hours.map(hour => hour.coverage)).toEqual(Array(6).fill(coverage));
+  });
+
+  test('makes no score of a watch, an outlook and reports alone', async () => {
+    const { http, clock, scoreAt } = createTestPotential('severe');
+    clock.advance(HOUR_MS);
+    http.on(ALL_MODELS, DOWN);
+    expect(await scoreAt(moore)).toBeNull();
+  });
+
+  test.each(['offline', 'errors'])('gives no score when every source fails: %s', async scenario => {
+    expect(await createTestPotential(scenario).scoreAt(moore)).toBeNull();
+  });
+
+  test.each([toronto, anchorage])('asks the Storm Prediction Center nothing about $name', async place => {
+    const { scoreAt, requestsTo } = createTestPotential('severe');
+    expect(subsByHour(await scoreAt(place), 'reports')[0]).toBeNull();
+    expect(requestsTo(/spc/i)).toEqual([]);
+  });
+});
+
+describe('the floor of 8', () => {
+  test('is set by a tornado warning 18 km away, for the hours that it reaches', async () => {
+    const { http, scoreAt } = createTestPotential('quiet');
+    warnNorthOfMoore(http, 18);
+    const { hourly, floor } = await scoreAt(moore);
+    expect(hourly).toEqual([8, 8, 1, 1, 1, 1]);
+    expect(floor.distanceKm).toBeCloseTo(18, 0);
+  });
+
+  test('is not set by one 30 km away', async () => {
+    const { http, scoreAt } = createTestPotential('quiet');
+    warnNorthOfMoore(http, 30);
+    expect(await scoreAt(moore)).toMatchObject({ score: 1, floor: null, isFloorUnchecked: false });
+  });
+
+  test('comes and goes with the warning, between model runs', async () => {
+    const { http, clock, scoreAt, requestsTo } = createTestPotential('quiet', '2026-05-06T22:00:00Z');
+    const scores = [(await scoreAt(moore)).score];
+    warnNorthOfMoore(http, 18);
+    for (const minutes of [9, 1]) {
+      clock.advance(minutes * MINUTE_MS);
+      scores.push((await scoreAt(moore)).score);
+    }
+    expect(scores).toEqual([1, 8, 1]);
+    expect(requestsTo(ALL_MODELS)).toHaveLength(6);
+  });
+
+  test('holds when no model answers', async () => {
+    const { http, scoreAt } = createTestPotential('quiet');
+    warnNorthOfMoore(http.on(ALL_MODELS, DOWN), 18);
+    expect(await scoreAt(moore)).toMatchObject({
+      score: 8,
+      coverage: null,
+      hourly: [8, 8, null, null, null, null],
+    });
+  });
+
+  test('never lowers a score', async () => {
+    const { http, scoreAt } = createTestPotential('severe', '2026-05-06T20:20:00Z');
+    warnNorthOfMoore(http, 18);
+    expect((await scoreAt(moore)).hours[2]).toMatchObject({ score: 9, floor: expect.anything() });
+  });
+
+  test('is flagged as unchecked when the search for warnings fails', async () => {
+    const { http, scoreAt } = createTestPotential('quiet');
+    http.on('event=Tornado', DOWN);
+    expect((await scoreAt(moore)).isFloorUnchecked).toBe(true);
+  });
+});
+
+describe('a product counts only in the hours that it is valid', () => {
+  test('a watch', async () => {
+    const { http, scoreAt } = createTestPotential('quiet');
+    http.reply('point=', alertReply('Severe Thunderstorm Watch', '2026-05-07T00:00:00Z'));
+    expect(subsByHour(await scoreAt(moore), 'lift')).toEqual([0.6, 0.6, 0.6, 0, 0, 0]);
+  });
+
+  test.each([
+    ['Severe potential...Watch likely', 0.6],
+    ['Heavy snow', 0],
+  ])('a discussion concerning "%s"', async (subject, lift) => {
+    const { http, scoreAt } = createTestPotential('quiet');
+    http.reply('spc_mesoscale', mesoscaleLayer(moore)).reply('md0612.txt', `Concerning...${subject}`);
+    expect(subsByHour(await scoreAt(moore), 'lift')).toEqual([lift, lift, lift, lift, 0, 0]);
+  });
+
+  test('a report, which ages through the hours', async () => {
+    const { http, scoreAt } = createTestPotential('quiet');
+    http.reply('today.csv', reportsFile({ tornado: ['2100,UNK,Newcastle,McClain,OK,35.25,-97.6,'] }));
+    expect(subsByHour(await scoreAt(moore), 'reports')).toEqual([1, 1, 0.5, 0, 0, 0]);
+  });
+
+  test('an outlook that has expired', async () => {
+    const { http, scoreAt } = createTestPotential('quiet', '2026-05-07T12:20:00Z');
+    http.reply('day1otlk_cat', overMoore('HIGH'));
+    expect(subsByHour(await scoreAt(moore), 'lift')).toEqual([0, 0, 0, 0, 0, 0]);
+  });
+
+  test('the evening outlook until 12 UTC, when Day 1 has already moved on', async () => {
+    const { http, scoreAt } = createTestPotential('quiet', '2026-05-07T08:20:00Z');
+    http.reply('day1otlk_cat', overMoore('MRGL', { VALID: '202605071200', EXPIRE: '202605081200' }));
+    http.reply('archive/2026/day1otlk_20260507_0100_cat.nolyr.geojson', overMoore('HIGH'));
+    expect(subsByHour(await scoreAt(moore), 'lift')).toEqual([0.8, 0.8, 0.8, 0.8, 0.2, 0.2]);
+  });
+});
+
+test('offline, a cached score moves along its hours and is gone after the sixth', async () => {
+  const { http, clock, scoreAt } = createTestPotential('severe');
+  const { hourly, computedAtMs } = await scoreAt(moore);
+  http.isOffline = true;
+
+  clock.advance(45 * MINUTE_MS);
+  expect(await scoreAt(moore)).toMatchObject({ hourly: [...hourly.slice(1), null], computedAtMs });
+
+  clock.advance(4 * HOUR_MS + 54 * MINUTE_MS);
+  expect((await scoreAt(moore)).hourly).toEqual([expect.any(Number), null, null, null, null, null]);
+
+  clock.advance(MINUTE_MS);
+  expect(await scoreAt(moore)).toBeNull();
+});

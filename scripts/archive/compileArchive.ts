@@ -11,22 +11,24 @@ import type { NotableTable } from './notable/readNotable';
 import { readReports } from './readReports';
 import type { Tally } from './Tally';
 
-function toEvents(reports: IdentifiedReport[], notable: NotableTable): TornadoEvent[] {
-  if (reports.length === 0) return [];
-  const locate = createGazetteer(loadCities());
+function describe(
+  reports: IdentifiedReport[],
+  notable: NotableTable,
+): Pick<Catalogue, 'events' | 'narratives'> {
+  const locate = createGazetteer(reports.length > 0 ? loadCities() : []);
   const names = new Map(notable.tornadoes.map(({ id, name }) => [id, name]));
-  return reports.map(report => {
-    const { nearPlace, timeZone } = locate(report);
-    const outbreakId = outbreakIdOf(report, notable.outbreaks);
+  const narratives = new Map<string, string>();
+  const events = reports.map(({ site, narrative, ...facts }) => {
+    if (narrative !== null) narratives.set(facts.id, narrative);
     return {
-      name: names.get(report.id) ?? null,
-      nearPlace,
-      timeZone,
-      outbreakId,
+      name: names.get(facts.id) ?? null,
+      outbreakId: outbreakIdOf(facts.startTimeMs, site.region, notable.outbreaks),
       downloaded: false,
-      ...report,
+      ...locate(facts, site),
+      ...facts,
     };
   });
+  return { events, narratives };
 }
 
 /** Notable tornadoes of the missing sources, but no preliminary one that a newer SPC edition has taken in. */
@@ -57,7 +59,8 @@ function lastDays(events: TornadoEvent[], files: MirrorFiles): ArchiveManifest['
 
 export function compileArchive(files: MirrorFiles, notable: NotableTable, tally: Tally): Catalogue {
   const reports = readReports(files, tally);
-  const events = [...toEvents(reports, notable), ...standIns(notable, files, reports)].sort(
+  const { events: reported, narratives } = describe(reports, notable);
+  const events = [...reported, ...standIns(notable, files, reports)].sort(
     (a, b) => a.startTimeMs - b.startTimeMs || (a.id < b.id ? -1 : 1),
   );
   checkIds(events, notable, tally);
@@ -65,9 +68,7 @@ export function compileArchive(files: MirrorFiles, notable: NotableTable, tally:
   return {
     events,
     outbreaks: describeOutbreaks(notable.outbreaks, events, hasEverySource),
-    narratives: new Map(
-      reports.flatMap(({ id, narrative }) => (narrative === null ? [] : [[id, narrative]])),
-    ),
+    narratives,
     manifest: { eventCount: events.length, missing: missingParts(files), lastDay: lastDays(events, files) },
   };
 }

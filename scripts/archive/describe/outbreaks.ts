@@ -1,7 +1,6 @@
 import { COUNTRIES } from '../../../src/utils/places/place';
 import { localDay } from '../../../src/utils/time/zones';
 import type { Outbreak, TornadoEvent } from '../../../src/utils/tornadoes/tornado';
-import type { Report } from '../importers/report';
 import { sumOfKnown, topRating } from '../totals';
 
 export type OutbreakTotals = Omit<Outbreak, 'id' | 'name' | 'eventIds'>;
@@ -16,7 +15,8 @@ export interface OutbreakDefinition extends Pick<Outbreak, 'id' | 'name'> {
 }
 
 export function outbreakIdOf(
-  { startTimeMs, region }: Report,
+  startTimeMs: number,
+  region: string,
   outbreaks: OutbreakDefinition[],
 ): string | null {
   const own = outbreaks.find(

@@ -1,8 +1,8 @@
 import { tornadoId } from '../../../src/utils/tornadoes/tornadoId';
 import type { IdentifiedReport, Report } from './report';
 
-function facts({ rating, fatalities, injuries, lengthKm, widthM, start, end, county }: Report): string {
-  return JSON.stringify([rating, fatalities, injuries, lengthKm, widthM, start, end, county]);
+function facts({ rating, fatalities, injuries, lengthKm, widthM, start, end, site }: Report): string {
+  return JSON.stringify([rating, fatalities, injuries, lengthKm, widthM, start, end, site]);
 }
 
 /** Ties are numbered by their facts, since the order of an agency's rows changes between editions. */

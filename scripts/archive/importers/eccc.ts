@@ -55,12 +55,11 @@ function toReport(row: Row): Report {
   // The ends were mapped and the length typed, so a length that has lost a digit is the one to doubt.
   const isTooShort = end !== null && (row.LENGTH_M ?? 0) < distanceKm(start, end) / 2;
   return {
+    source: 'eccc',
     ...PLAIN_REPORT,
     ...timing(row),
-    source: 'eccc',
     country: 'CA',
-    region: row.PROVINCE,
-    place: canadianPlace(row.NEAR_CMMTY),
+    site: { region: row.PROVINCE, name: canadianPlace(row.NEAR_CMMTY) },
     rating: `F${row.FUJITA}`,
     start,
     end,

@@ -23,8 +23,8 @@ function middleOf(area: Polygon[]): Point {
 const COUNTY_MIDDLES = new Map([...COUNTY_AREAS].map(([county, area]) => [county, middleOf(area)]));
 
 /** The middle of the county on record, if a mistyped digit has put the touchdown far outside its state. */
-function replacementStart({ start, region, county }: Report): Point | null {
-  const middle = county === null ? undefined : COUNTY_MIDDLES.get(county);
+function replacementStart({ start, site: { region, county } }: Report): Point | null {
+  const middle = county ? COUNTY_MIDDLES.get(county) : undefined;
   if (middle === undefined || distanceKm(start, middle) <= MISPLACED_KM) return null;
   const state = US_STATES.get(region);
   return state && distanceToAreaKm(start, state.area) > MISPLACED_KM ? middle : null;

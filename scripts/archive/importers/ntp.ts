@@ -72,11 +72,10 @@ function startTimeMs(row: Row, tally: Tally): number {
 function toReport(row: Row, tally: Tally): Report {
   const end = estimatedEnd(row);
   return {
-    ...PLAIN_REPORT,
     source: 'ntp',
+    ...PLAIN_REPORT,
     country: 'CA',
-    region: row.Province,
-    place: canadianPlace(row['Event Name']),
+    site: { region: row.Province, name: canadianPlace(row['Event Name']) },
     startTimeMs: startTimeMs(row, tally),
     isTimeKnown: row['Time (Local)'] !== null,
     rating: `EF${row.Damage ?? 'U'}`,

@@ -1,16 +1,20 @@
 import type { TornadoEvent } from '../../../src/utils/tornadoes/tornado';
 
+/** Where the agency says that the touchdown was. */
+export interface Site {
+  /** Postal code of the state or province. */
+  region: string;
+  /** Five-digit FIPS code of a U.S. county. */
+  county?: number | null;
+  name?: string;
+}
+
 /** A tornado as its agency reports it, before it has an id, a title and a zone. */
 export interface Report extends Omit<
   TornadoEvent,
   'id' | 'name' | 'nearPlace' | 'timeZone' | 'outbreakId' | 'downloaded'
 > {
-  /** Postal code of the state or province of the touchdown. */
-  region: string;
-  /** Five-digit FIPS code of the U.S. county of the touchdown. */
-  county: number | null;
-  /** The agency's own name for the place. */
-  place: string | null;
+  site: Site;
   narrative: string | null;
 }
 
@@ -18,7 +22,10 @@ export interface IdentifiedReport extends Report {
   id: string;
 }
 
-/** What holds of a report unless its agency says more. */
+/**
+ * What holds of a report unless its agency says more. Spread it after another key: V8 builds an object
+ * that starts with a spread and then grows about twenty times more slowly.
+ */
 export const PLAIN_REPORT = {
   isTimeKnown: true,
   endTimeMs: null,
@@ -30,7 +37,5 @@ export const PLAIN_REPORT = {
   trackGeo: null,
   footprintGeo: null,
   shapeSource: null,
-  county: null,
-  place: null,
   narrative: null,
 } satisfies Partial<Report>;

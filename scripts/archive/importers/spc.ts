@@ -64,12 +64,11 @@ function toReport(row: Row): Report {
   const startTimeMs = dayMs(row.yr, row.mo, row.dy) + row.time - offsetMs;
   const isMeasured = row.len !== PLACEHOLDER.lengthKm || row.wid !== PLACEHOLDER.widthM;
   return {
-    ...PLAIN_REPORT,
     source: 'spc',
+    ...PLAIN_REPORT,
     country: 'US',
-    region: row.st,
     // `stf` is sometimes another state's.
-    county: countyCode(row.st, row.f1),
+    site: { region: row.st, county: countyCode(row.st, row.f1) },
     startTimeMs,
     endTimeMs:
       row.edat === null || row.etime === null

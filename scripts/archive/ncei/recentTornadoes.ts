@@ -13,12 +13,11 @@ function toReport(chain: Chain): Report | null {
   const total = (field: 'lengthKm' | 'fatalities' | 'injuries' | 'propertyLoss'): number | null =>
     sumOfKnown(chain.map(segment => segment[field]));
   const report: Report = {
-    ...PLAIN_REPORT,
     source: 'ncei',
+    ...PLAIN_REPORT,
     isPreliminary: true,
     country: 'US',
-    region,
-    county,
+    site: { region, county },
     startTimeMs,
     endTimeMs: credibleEndMs(startTimeMs, lastKnownMs(lastOf(chain))),
     rating: topRating(chain),

@@ -29,7 +29,7 @@ const TOUCHDOWN: PairingRule<Report> = {
     return [report.startTimeMs - slackMs, report.startTimeMs + slackMs];
   },
   cost(report, segment) {
-    if (segment.start === null && segment.county !== report.county) return null;
+    if (segment.start === null && segment.county !== report.site.county) return null;
     const gapKm = segment.start === null ? SAME_MOMENT.km : distanceKm(report.start, segment.start);
     const gapMs = segment.startTimeMs - report.startTimeMs - clockCorrectionMs(report, segment);
     if (gapKm > SAME_MOMENT.km || Math.abs(gapMs) > SAME_MOMENT.ms) return null;

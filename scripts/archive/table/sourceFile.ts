@@ -8,11 +8,14 @@ export interface SourceFile {
   text: string;
 }
 
-export function readSourceFile(path: string): SourceFile {
+export function toSourceFile(name: string, bytes: Buffer): SourceFile {
   try {
-    const bytes = readFileSync(path);
-    return { name: path, text: new TextDecoder().decode(path.endsWith('.gz') ? gunzipSync(bytes) : bytes) };
+    return { name, text: new TextDecoder().decode(name.endsWith('.gz') ? gunzipSync(bytes) : bytes) };
   } catch (cause) {
-    throw new Error(`${path}: ${errorMessage(cause)}`, { cause });
+    throw new Error(`${name}: it cannot be unzipped (${errorMessage(cause)})`, { cause });
   }
+}
+
+export function readSourceFile(path: string): SourceFile {
+  return toSourceFile(path, readFileSync(path));
 }

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { createDownloader } from './download/downloader';
 import { findMirrorFiles, NO_FILES, type MirrorFiles } from './mirror';
 
 const DEFAULT_MIRROR = '../shared';
@@ -21,36 +22,40 @@ export interface ArchiveSource {
   remedy: string;
 }
 
+const isMirror = (folder: string): boolean => existsSync(join(folder, 'data'));
+
+export function archiveSourceSetting(): string {
+  return process.env.ARCHIVE_SOURCE || (isMirror(DEFAULT_MIRROR) ? DEFAULT_MIRROR : 'agencies');
+}
+
 async function fromAgencies({ isForStore, mayDownload }: ArchiveRequest): Promise<ArchiveSource> {
-  let failures: string[] = [];
   if (mayDownload) {
+    // It loads the importers, which a run with nothing to build can do without.
     const { downloadMirror } = await import('./download/downloadMirror');
-    const { createDownloader } = await import('./download/downloader');
-    failures = await downloadMirror(DOWNLOADS, createDownloader(process.env.ARCHIVE_PROXY), isForStore);
+    console.log('Asking the agencies for their tornado records');
+    const failures = await downloadMirror(DOWNLOADS, createDownloader(process.env.ARCHIVE_PROXY), isForStore);
+    for (const failure of failures) console.warn(failure);
   }
   return {
     files: findMirrorFiles(DOWNLOADS),
     isChosen: false,
-    remedy: [...failures, 'To download, run "npm run assets", with "-- --store" for the narratives'].join(
-      '. ',
-    ),
+    remedy: 'To download them, run "npm run assets", with "-- --store" for the narratives',
   };
 }
 
 /** The files that `ARCHIVE_SOURCE` stands for: a mirror's, the agencies' own, or none. */
 export async function openArchiveSource(request: ArchiveRequest): Promise<ArchiveSource> {
-  const chosen = process.env.ARCHIVE_SOURCE;
-  const source = chosen || (existsSync(join(DEFAULT_MIRROR, 'data')) ? DEFAULT_MIRROR : 'agencies');
+  const source = archiveSourceSetting();
   if (source === 'agencies') return fromAgencies(request);
   if (source === 'none')
     return { files: NO_FILES, isChosen: true, remedy: 'Unset ARCHIVE_SOURCE to add them' };
-  if (!existsSync(join(source, 'data')))
+  if (!isMirror(source))
     throw new Error(
       `ARCHIVE_SOURCE must be "agencies", "none" or a folder with "data" in it, not "${source}".`,
     );
   return {
     files: findMirrorFiles(source),
-    isChosen: source === chosen,
+    isChosen: source === process.env.ARCHIVE_SOURCE,
     remedy: `Add their files to ${source}, or set ARCHIVE_SOURCE=agencies, and run "npm run assets"`,
   };
 }

@@ -3,13 +3,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/theme';
 import { Fill } from './Fill';
 
-/** The ground of a plain screen, clear of the status bar and of a notch at the side. */
-export function Screen({ children }: PropsWithChildren): ReactNode {
+/** The ground of a screen. Children keep clear of the status bar and a notch; `backdrop` runs under them. */
+export function Screen({ backdrop, children }: PropsWithChildren<{ backdrop?: ReactNode }>): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
-  const backgroundColor = useTheme().colors.background;
   return (
-    <Fill style={{ backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right }}>
-      {children}
+    <Fill style={{ backgroundColor: useTheme().colors.background }}>
+      {backdrop}
+      <Fill style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>{children}</Fill>
     </Fill>
   );
 }

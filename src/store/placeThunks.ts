@@ -4,7 +4,7 @@ import { createPlace } from '../utils/places/createPlace';
 import type { Place } from '../utils/places/place';
 import { placeChosen, placeDeleted } from './placeEvents';
 import { selectActivePlace, selectSavedPlaces } from './placeSelectors';
-import { deviceMoved, linkedPlaceClosed, linkedPlaceOpened, placeSaved } from './placesSlice';
+import { deviceMoved, linkedPlaceClosed, linkedPlaceOpened, locationTried, placeSaved } from './placesSlice';
 import type { AppThunk } from './thunk';
 
 /** About 100 m, as in the city table. A warning's corners are given to 1 km. */
@@ -12,37 +12,41 @@ const FIX_DECIMALS = 3;
 /** Less than this is the jitter of a location fix. */
 const SAME_SPOT_KM = 0.2;
 
-export type LocationProblem = 'denied' | 'unavailable' | 'outside';
-
-const isSameSpot = (a: Point, b: Point): boolean => distanceKm(a, b) < SAME_SPOT_KM;
-
-const findDevice: AppThunk<Promise<Place | LocationProblem>> = async (
-  _dispatch,
-  _getState,
-  { location, cities },
-) => {
+/** Null when the device cannot be placed, with the reason left in the store. */
+const findDevice: AppThunk<Promise<Place | null>> = async (dispatch, _getState, { location, cities }) => {
   const fix = await location.current();
-  if (fix.status !== 'found') return fix.status;
+  if (fix.status !== 'found') {
+    dispatch(locationTried(fix.status));
+    return null;
+  }
   const locality = await cities.locate(roundPoint(fix.point, FIX_DECIMALS));
-  return locality === null ? 'outside' : createPlace(locality, true);
+  dispatch(locationTried(locality === null ? 'outside' : null));
+  return locality && createPlace(locality, true);
 };
 
-/** Makes the device's location the active place, or says why it could not. */
-export const chooseCurrentLocation = (): AppThunk<Promise<LocationProblem | null>> => async dispatch => {
-  const found = await dispatch(findDevice);
-  if (typeof found === 'string') return found;
-  dispatch(placeChosen({ place: found }));
-  return null;
+/** Makes the device's location the active place. Resolves to whether it did. */
+export const chooseCurrentLocation = (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
+  const { activePlaceId } = getState().settings;
+  const place = await dispatch(findDevice);
+  // A fix can take seconds. A city chosen in the meantime stands.
+  if (place === null || getState().settings.activePlaceId !== activePlaceId) return false;
+  dispatch(placeChosen({ place }));
+  return true;
 };
 
-/** Moves the current-location place to where the device is now, or says why it could not. */
-export const followDevice = (): AppThunk<Promise<LocationProblem | null>> => async (dispatch, getState) => {
-  const found = await dispatch(findDevice);
-  if (typeof found === 'string') return found;
-  const before = getState().places.byId[found.id];
-  if (before === undefined || !isSameSpot(before, found)) dispatch(deviceMoved(found));
-  return null;
+/** Moves the current-location place to where the device is now. */
+export const followDevice = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const place = await dispatch(findDevice);
+  if (place === null) return;
+  const before = getState().places.byId[place.id];
+  if (before === undefined || distanceKm(before, place) >= SAME_SPOT_KM) dispatch(deviceMoved(place));
 };
+
+export const chooseSearchedPlace =
+  (place: Place, query: string): AppThunk =>
+  (dispatch, _getState, { clock }) => {
+    dispatch(placeChosen({ place, search: { query, atMs: clock.nowMs() } }));
+  };
 
 export const savePlace =
   (place: Place): AppThunk =>

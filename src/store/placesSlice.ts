@@ -4,15 +4,19 @@ import { placeChosen, placeDeleted } from './placeEvents';
 
 const MAX_RECENT_SEARCHES = 10;
 
+export type LocationProblem = 'denied' | 'unavailable' | 'outside';
+
 export interface PlacesState {
   byId: Record<string, Place>;
   /** Newest first. */
   recents: RecentSearch[];
   /** The point that a link asked for. It is shown instead of the active place, and never stored. */
   linked: Place | null;
+  /** Why the last attempt to find the device failed. */
+  locationProblem: LocationProblem | null;
 }
 
-const initialState: PlacesState = { byId: {}, recents: [], linked: null };
+const initialState: PlacesState = { byId: {}, recents: [], linked: null, locationProblem: null };
 
 /** Adds or updates a place without forgetting that it was saved or searched for. */
 function remember({ byId }: PlacesState, place: Place, changes: Partial<Place> = {}): void {
@@ -27,8 +31,14 @@ export const placesSlice = createSlice({
     placeSaved(places, { payload }: PayloadAction<{ place: Place; atMs: number }>) {
       remember(places, payload.place, { savedAtMs: payload.atMs });
     },
+    placeUnsaved(places, { payload }: PayloadAction<Place>) {
+      remember(places, payload, { savedAtMs: null });
+    },
     deviceMoved(places, { payload }: PayloadAction<Place>) {
       remember(places, payload);
+    },
+    locationTried(places, { payload }: PayloadAction<LocationProblem | null>) {
+      places.locationProblem = payload;
     },
     recentsCleared(places) {
       places.recents = [];
@@ -56,5 +66,12 @@ export const placesSlice = createSlice({
       }),
 });
 
-export const { placeSaved, deviceMoved, recentsCleared, linkedPlaceOpened, linkedPlaceClosed } =
-  placesSlice.actions;
+export const {
+  placeSaved,
+  placeUnsaved,
+  deviceMoved,
+  locationTried,
+  recentsCleared,
+  linkedPlaceOpened,
+  linkedPlaceClosed,
+} = placesSlice.actions;

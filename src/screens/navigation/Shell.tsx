@@ -8,9 +8,11 @@ import { ThemeProvider } from '../shared/theme/ThemeProvider';
 import { CrashMessage } from './CrashMessage';
 import { RootNavigator } from './RootNavigator';
 import { StorageProblemBar } from './StorageProblemBar';
+import { useFollowDevice } from './useFollowDevice';
 
 /** What surrounds every screen: the theme, the status bar and the last line of defence. */
 export function Shell(): ReactNode {
+  useFollowDevice();
   const appearance = useAppSelector(state => state.settings.appearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { OUTLOOK_DAYS, OUTLOOK_LAYERS } from '../../utils/outlooks/outlook';
 import { COUNTRIES } from '../../utils/places/place';
+import { MATCH_ORDERS } from '../../utils/tornadoes/matchOrder';
 import { RATING_LEVELS } from '../../utils/tornadoes/rating';
 import { SEARCH_RADIUS_KM } from '../../utils/tornadoes/searchRadius';
 
@@ -37,6 +38,8 @@ const schema = v.partial(
     max: level,
     country: v.pipe(text, v.toUpperCase(), v.picklist(COUNTRIES)),
     outbreak: word,
+    sort: v.pipe(word, v.picklist(MATCH_ORDERS)),
+    view: v.pipe(word, v.picklist(['list', 'story'])),
     mode: v.pipe(word, v.picklist(['2d', '3d'])),
     t: between(0, 1),
   }),

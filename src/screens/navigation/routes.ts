@@ -9,7 +9,8 @@ type Params<Name extends keyof LinkParameters = never> = Pick<LinkParameters, 'l
 export type TabRoutes = {
   Home: Params | undefined;
   /** `outbreak` is an outbreak's id, or "all" for the list of them. */
-  Explorer: Params<'radius' | 'from' | 'to' | 'min' | 'max' | 'country' | 'outbreak'> | undefined;
+  Explorer:
+    Params<'radius' | 'from' | 'to' | 'min' | 'max' | 'country' | 'outbreak' | 'sort' | 'view'> | undefined;
   Alerts: Params | undefined;
   Outlooks: Params<'day' | 'layer'> | undefined;
   Settings: Params | undefined;

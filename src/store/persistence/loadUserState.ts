@@ -1,12 +1,12 @@
 import type { GenericSchema } from 'valibot';
 import type { Storage } from '../../api/ports';
+import { placeSchema } from '../../utils/places/placeSchema';
 import type { RootState } from '../rootReducer';
 import { firstRunSettings } from '../settingsSlice';
 import { decodeRecord } from './storedRecord';
 import {
   isUserRecordKey,
   PLACE_PREFIX,
-  placeSchema,
   RECENTS_KEY,
   recentsSchema,
   SETTINGS_KEY,
@@ -41,7 +41,12 @@ export async function loadUserState(
 
   return {
     settings: { ...settings, activePlaceId: active?.id ?? null },
-    places: { byId: Object.fromEntries(places.map(place => [place.id, place])), recents, linked: null },
+    places: {
+      byId: Object.fromEntries(places.map(place => [place.id, place])),
+      recents,
+      linked: null,
+      locationProblem: null,
+    },
     storageProblem: isWhole ? null : 'unreadable',
   };
 }

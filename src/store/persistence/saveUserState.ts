@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 import type { Clock, Storage } from '../../api/ports';
+import { placeSchema } from '../../utils/places/placeSchema';
 import { storageFailed } from '../storageProblemSlice';
 import type { WatchedStore } from '../thunk';
 import { decodeRecord, encodeRecord } from './storedRecord';
-import { placeSchema, recentsSchema, settingsSchema, userRecordsOf } from './userRecords';
+import { recentsSchema, settingsSchema, userRecordsOf } from './userRecords';
 
 const userRecordSchema = v.union([placeSchema, recentsSchema, settingsSchema]);
 

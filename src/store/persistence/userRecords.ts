@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { COUNTRIES, type Place, type RecentSearch } from '../../utils/places/place';
+import type { RecentSearch } from '../../utils/places/place';
 import { TEMP_UNITS, WIND_UNITS } from '../../utils/units/units';
 import { selectActivePlace, selectRecentPlaces, selectSavedPlaces } from '../placeSelectors';
 import type { RootState } from '../rootReducer';
@@ -21,19 +21,6 @@ export const settingsSchema: v.GenericSchema<unknown, Settings> = v.object({
 export const recentsSchema: v.GenericSchema<unknown, RecentSearch[]> = v.array(
   v.object({ query: v.string(), placeId: v.string(), atMs: v.number() }),
 );
-
-export const placeSchema: v.GenericSchema<unknown, Place> = v.object({
-  id: v.string(),
-  name: v.string(),
-  region: v.string(),
-  country: v.picklist(COUNTRIES),
-  lat: v.number(),
-  lon: v.number(),
-  timeZone: v.string(),
-  isCurrent: v.boolean(),
-  savedAtMs: v.nullable(v.number()),
-  lastSearchedAtMs: v.nullable(v.number()),
-});
 
 export function isUserRecordKey(key: string): boolean {
   return key === SETTINGS_KEY || key === RECENTS_KEY || key.startsWith(PLACE_PREFIX);

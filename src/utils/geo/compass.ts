@@ -24,3 +24,9 @@ export function compassPoint(bearingDeg: number, points: 8 | 16 = 16): CompassPo
   const step = Math.round((bearingDeg / 360) * points) % points;
   return POINTS.at(step * (POINTS.length / points)) ?? 'N';
 }
+
+/** The bearing of a point such as "SSE", or null for any other text. */
+export function compassBearingDeg(letters: string): number | null {
+  const index = POINTS.findIndex(point => point === letters);
+  return index < 0 ? null : (index * 360) / POINTS.length;
+}

@@ -10,7 +10,9 @@ import { outlooks } from './en/outlooks';
 import { places } from './en/places';
 import { potential } from './en/potential';
 import { replay } from './en/replay';
+import { search } from './en/search';
 import { settings } from './en/settings';
+import { sources } from './en/sources';
 import { stormMap } from './en/stormMap';
 import { story } from './en/story';
 import { tornadoes } from './en/tornadoes';
@@ -32,7 +34,9 @@ export const english = {
   places,
   potential,
   replay,
+  search,
   settings,
+  sources,
   stormMap,
   story,
   tornadoes,

@@ -52,5 +52,5 @@ test('a countdown never reads zero while time is left', () => {
 
 test('text that looks like a placeholder or markup stays as it is', () => {
   const place = '<b>{{place}} $t(common:back)';
-  expect(testWording().t('common:link.showing', { place })).toBe(`Showing ${place}`);
+  expect(testWording().t('common:link.backTo', { place })).toBe(`Back to ${place}`);
 });

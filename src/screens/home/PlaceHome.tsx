@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Place } from '../../utils/places/place';
+import { fetchedOf } from '../../utils/time/reading';
+import { AlertBanner } from '../shared/alerts/AlertBanner';
+import { AlertCountButton } from '../shared/alerts/AlertCountButton';
+import { useAlerts } from '../shared/alerts/useAlerts';
+import { deferred } from '../shared/components/deferred';
+import { ReadingView } from '../shared/components/ReadingView';
+import { Row } from '../shared/components/Row';
+import { ScrollColumn } from '../shared/components/ScrollColumn';
+import { useWording } from '../shared/hooks/useWording';
+import { PlaceButton } from '../shared/places/PlaceButton';
+import { PlaceNotice } from '../shared/places/PlaceNotice';
+import { PotentialCard } from '../shared/potential/PotentialCard';
+import { usePotential } from '../shared/potential/usePotential';
+import { SkyScreen } from '../shared/sky/SkyScreen';
+import { spacing } from '../shared/theme/theme';
+import { useWeather } from '../shared/weather/useWeather';
+import { CurrentWeather } from './CurrentWeather';
+import { HourlyCard } from './HourlyCard';
+
+const HistoryCard = deferred(async () => (await import('../shared/history/HistoryCard')).HistoryCard);
+
+export function PlaceHome({ place }: { place: Place }): ReactNode {
+  const { t } = useWording();
+  const reading = useWeather(place);
+  const refreshable = [reading, useAlerts(place), usePotential(place)];
+  const weather = fetchedOf(reading.state)?.value;
+  const sky = weather?.symbol
+    ? { condition: weather.symbol, isNight: weather.isNight, moonPhase: weather.moonPhase }
+    : null;
+  return (
+    <SkyScreen sky={sky}>
+      <ScrollColumn onRefresh={() => Promise.all(refreshable.map(({ refresh }) => refresh()))}>
+        <Row spread style={styles.header}>
+          <PlaceButton look="title" />
+          <AlertCountButton place={place} />
+        </Row>
+        <CurrentWeather state={reading.state} timeZone={place.timeZone} />
+        <AlertBanner place={place} look="sky" />
+        <PlaceNotice look="sky" />
+        <ReadingView
+          reading={reading}
+          failureTitle={t('home:weatherFailed')}
+          timeZone={place.timeZone}
+          look="sky"
+          placeholder={null}
+        >
+          {({ hourly }) => hourly.length > 0 && <HourlyCard hours={hourly} place={place} />}
+        </ReadingView>
+        <PotentialCard place={place} />
+        {reading.state.status !== 'loading' && <HistoryCard place={place} />}
+      </ScrollColumn>
+    </SkyScreen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingTop: spacing.sm } });

@@ -1,13 +1,20 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
-import { radius, size, themedStyles, tokens, useTheme } from '../theme/theme';
+import { radius, size, tokens, useTheme } from '../theme/theme';
 
-interface Props<Value> {
+const LOOKS = {
+  inset: { track: 'surfaceRaised', fill: 'selected', ink: 'text' },
+  floating: { track: 'floating', fill: 'text', ink: 'background' },
+} as const;
+
+export interface SegmentedProps<Value> {
   options: readonly Value[];
   value: Value;
   labelOf: (option: Value) => string;
   onChange: (option: Value) => void;
+  /** `floating` stands clear of a colourful map. */
+  look?: keyof typeof LOOKS;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,21 +26,22 @@ export function Segmented<Value extends string | number>({
   value,
   labelOf,
   onChange,
+  look = 'inset',
   style,
-}: Props<Value>): ReactNode {
-  const styles = useStyles();
+}: SegmentedProps<Value>): ReactNode {
   const { colors } = useTheme();
+  const { track, fill, ink } = LOOKS[look];
   return (
     <SegmentedButtons
       value={String(value)}
       onValueChange={chosen => onChange(options.find(option => String(option) === chosen) ?? value)}
-      style={[styles.track, style]}
+      style={[styles.track, { backgroundColor: colors[track] }, style]}
       buttons={options.map(option => ({
         value: String(option),
         label: labelOf(option),
-        checkedColor: colors.text,
+        checkedColor: colors[ink],
         uncheckedColor: colors.textSecondary,
-        style: [styles.segment, option === value && styles.selected],
+        style: [styles.segment, option === value && { backgroundColor: colors[fill] }],
         labelStyle: styles.label,
       }))}
     />
@@ -42,8 +50,8 @@ export function Segmented<Value extends string | number>({
 
 const CORNER = radius.control - 2;
 
-const useStyles = themedStyles(({ colors }) => ({
-  track: { padding: 2, borderRadius: radius.control, backgroundColor: colors.surfaceRaised },
+const styles = StyleSheet.create({
+  track: { padding: 2, borderRadius: radius.control },
   segment: {
     flex: undefined,
     flexGrow: 1,
@@ -60,11 +68,10 @@ const useStyles = themedStyles(({ colors }) => ({
     borderBottomRightRadius: CORNER,
     overflow: 'hidden',
   },
-  selected: { backgroundColor: colors.selected },
   label: {
     ...tokens.type.label,
     marginVertical: 5,
     marginHorizontal: 6 - PAPER_LABEL_PADDING,
     maxWidth: 1000,
   },
-}));
+});

@@ -1,1 +1,30 @@
-export const settings = {} as const;
+export const settings = {
+  temperature: 'Temperature',
+  tempUnit: { F: '°F', C: '°C' },
+  wind: 'Wind and distance',
+  appearance: 'Appearance',
+  appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+  sky: {
+    title: 'Sky gallery',
+    day: 'Day',
+    night: 'Night',
+    preview: 'Preview: {{condition}}',
+    previewNote: 'Preview only. This is not the current weather.',
+    previous: 'Previous sky',
+    next: 'Next sky',
+  },
+  storage: {
+    title: 'Offline storage',
+    kilobytes: '{{size}} kB',
+    megabytes: '{{size}} MB',
+    downloads_one: '{{count}} download',
+    downloads_other: '{{count}} downloads',
+    clear: 'Clear cache',
+    confirmTitle: 'Clear the cache?',
+    goes_zero: 'This removes cached weather, alerts and outlooks.',
+    goes_one: 'This removes cached weather, alerts and outlooks, and your downloaded tornado.',
+    goes_other: 'This removes cached weather, alerts and outlooks, and your {{count}} downloaded tornadoes.',
+    stays: 'Your places, your settings and the tornado archive stay.',
+    confirm: 'Clear',
+  },
+} as const;

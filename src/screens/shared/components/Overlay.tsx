@@ -1,0 +1,40 @@
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { useContext, useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { Fill } from './Fill';
+
+export interface OverlayProps {
+  title: string;
+  onClose: () => void;
+}
+
+/** Lays its children over the whole app for as long as it is rendered. Android's back button closes it. */
+export function Overlay({ title, onClose, children }: PropsWithChildren<OverlayProps>): ReactNode {
+  const navigation = useContext(NavigationContext);
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    // A link can open another screen underneath.
+    if (!isFocused) onClose();
+  }, [isFocused, onClose]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>
+        <Fill role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose}>
+          {children}
+        </Fill>
+      </NavigationContext>
+    </Portal>
+  );
+}

@@ -7,7 +7,6 @@ import { glance } from './en/glance';
 import { home } from './en/home';
 import { map } from './en/map';
 import { outlooks } from './en/outlooks';
-import { places } from './en/places';
 import { potential } from './en/potential';
 import { replay } from './en/replay';
 import { search } from './en/search';
@@ -31,7 +30,6 @@ export const english = {
   home,
   map,
   outlooks,
-  places,
   potential,
   replay,
   search,

@@ -9,6 +9,7 @@ const ES_MODULE_PACKAGES = [
   'geokdbush',
   'immer',
   'kdbush',
+  'plist',
   'point-in-polygon-hao',
   'react-redux',
   'robust-predicates',

@@ -1,5 +1,5 @@
 import { distanceKm } from '../geo/distance';
-import { toPoint, type Point } from '../geo/point';
+import { toPoint, toPosition, type Point, type Position } from '../geo/point';
 import type { TornadoEvent } from '../tornadoes/tornado';
 import { tornadoPath } from '../tornadoes/tornadoPath';
 import { groundTimeMs } from './groundTime';
@@ -53,4 +53,12 @@ export function pointAtTime(passage: Passage, timeMs: number): Point {
 
 export function timeAtKm({ startMs, endMs, lengthKm }: Passage, km: number): number {
   return lengthKm === 0 ? startMs : startMs + (endMs - startMs) * clampFraction(km / lengthKm);
+}
+
+/** From the touchdown to where the tornado is at a time. */
+export function travelledPath(passage: Passage, timeMs: number): Position[] {
+  const reachedKm = kmAtTime(passage, timeMs);
+  return [...passage.waypoints.filter(({ km }) => km < reachedKm), pointAtKm(passage, reachedKm)].map(
+    toPosition,
+  );
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS, SECOND_MS } from '../time/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/durations';
 import { mergeSpans, progressAt, type Span } from './span';
 
 const MIN_PLAY_MS = 10 * SECOND_MS;
@@ -41,4 +41,9 @@ export function timeAtFraction({ spans, activeMs, endMs }: Timeline, fraction: n
 
 export function fractionAtTime({ spans, activeMs }: Timeline, timeMs: number): number {
   return activeMs === 0 ? 0 : activeMsBefore(spans, timeMs) / activeMs;
+}
+
+/** A replay counts in minutes, or in seconds when it is brief. */
+export function clockStepMs({ activeMs }: Timeline): number {
+  return activeMs < 3 * MINUTE_MS ? SECOND_MS : MINUTE_MS;
 }

@@ -1,1 +1,47 @@
-export const replay = {} as const;
+export const replay = {
+  notFound: { title: 'Nothing to replay', detail: 'The archive has no tornado or outbreak at this link.' },
+  map: 'Map of the replay',
+  mode: { '2d': '2D', '3d': '3D' },
+  play: 'Play',
+  pause: 'Pause',
+  speed: '{{speed}}×',
+  timeline: 'Timeline',
+  elapsed: {
+    minutes: 'of {{total}} min',
+    seconds: 'of {{total}} s',
+    estimate: '~{{value}}',
+    unknown: 'Duration unknown',
+  },
+  caption: 'Positions estimated · present-day imagery',
+  note: {
+    illustration: 'The funnel is an illustration',
+    touchdownOnly: 'Touchdown only: no path is on record',
+    estimatedEnd: 'Estimated end, from length and bearing',
+    assumedSpeed: 'No end time on record: {{speed}} assumed',
+    quietSkipped: 'Quiet hours are skipped',
+    untimed_one: '{{count}} with no time on record comes last',
+    untimed_other: '{{count}} with no time on record come last',
+  },
+  warnings: {
+    button: 'Warnings',
+    title: 'Warnings along the path',
+    archived: 'Archived · {{time}}',
+    loading: 'Loading warnings',
+    noneOver: 'No archived warning covers the tornado at this moment',
+    noneFound: 'The archive has no warning polygon along this path.',
+    period: '{{from}} – {{to}}',
+    inForce: 'On the map',
+  },
+  radar: {
+    toggle: 'Radar',
+    frame: 'Radar at {{time}}',
+    missing: 'No radar image for {{time}}',
+  },
+  outbreak: {
+    ofTotal: 'of {{total}}',
+    touchdowns: 'Tornadoes',
+    onGround: 'On the ground',
+    fatalities: 'Deaths',
+    injuries: 'Injuries',
+  },
+} as const;

@@ -1,0 +1,92 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { TornadoRecord } from '../../utils/tornadoes/tornado';
+import { Chip } from '../shared/components/Chip';
+import { useReducedMotion } from '../shared/hooks/useReducedMotion';
+import { useWording } from '../shared/hooks/useWording';
+import { MapView } from '../shared/map/MapView';
+import type { MapPress, MapScene } from '../shared/map/protocol';
+import { radius, readableColumn, spacing, useTheme } from '../shared/theme/theme';
+import { ThemeProvider } from '../shared/theme/ThemeProvider';
+import { Captions } from './Captions';
+import type { Player } from './player/usePlayer';
+import { useRadarToggle } from './useRadarToggle';
+
+interface Props {
+  player: Player;
+  scene: MapScene;
+  /** Gives the replay its time zone, and says whether radar is on record. */
+  leadEvent: TornadoRecord;
+  /** What else a viewer should know, beside the fixed caption. */
+  notes: string[];
+  onPress: (press: MapPress) => void;
+}
+
+/** The map of a replay, with its children laid over the top. It starts the player once it has drawn. */
+export function ReplayMap({
+  player,
+  scene,
+  leadEvent,
+  notes,
+  onPress,
+  children,
+}: PropsWithChildren<Props>): ReactNode {
+  const { t } = useWording();
+  const { scheme } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const [top, setTop] = useState(0);
+  const [bottom, setBottom] = useState(0);
+  const isFlat = !scene.replay?.flyover;
+  const radar = useRadarToggle(isFlat ? leadEvent : null, player.timeMs);
+
+  return (
+    <ThemeProvider scheme={isFlat ? scheme : 'dark'}>
+      <View style={styles.underPanel}>
+        <MapView
+          {...scene}
+          {...radar.mapProps}
+          playback={player.playback}
+          label={t('replay:map')}
+          covered={{ top, bottom }}
+          buttons={isFlat ? ['style', 'recentre'] : []}
+          onReady={isMotionReduced ? player.pause : player.release}
+          onPress={onPress}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
+          style={[styles.header, { paddingTop: insets.top + spacing.sm }]}
+        >
+          {children}
+        </View>
+        {radar.isOffered && (
+          <View style={[styles.radar, { top: top + spacing.sm }]}>
+            <Chip label={t('replay:radar.toggle')} isSelected={radar.isOn} onPress={radar.toggle} />
+          </View>
+        )}
+        <View onLayout={({ nativeEvent }) => setBottom(nativeEvent.layout.height)} style={styles.footer}>
+          <Captions lines={[...radar.notes, ...notes, t('replay:caption')]} />
+        </View>
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  underPanel: { flex: 1, justifyContent: 'space-between', marginBottom: -radius.sheet },
+  header: {
+    ...readableColumn,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    pointerEvents: 'box-none',
+  },
+  radar: { position: 'absolute', right: spacing.gutter },
+  footer: {
+    alignItems: 'center',
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: radius.sheet + spacing.sm,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,53 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Panel } from '../../shared/components/Panel';
+import { Row } from '../../shared/components/Row';
+import { spacing } from '../../shared/theme/theme';
+import { PlayControls } from './PlayControls';
+import { Readout, type Figure } from './Readout';
+import { Scrubber } from './Scrubber';
+import { TimelineKey, type KeyEntry } from './TimelineKey';
+import type { Player } from './usePlayer';
+
+export interface PanelWords {
+  clock: Figure;
+  progress: Figure;
+  /** The labels of the timeline's two ends. */
+  ends: [string, string];
+}
+
+interface Props extends PanelWords {
+  player: Player;
+  legend: KeyEntry[];
+}
+
+/** The clock and the controls. Its children are drawn along the timeline. */
+export function PlayerPanel({
+  player,
+  clock,
+  progress,
+  ends,
+  legend,
+  children,
+}: PropsWithChildren<Props>): ReactNode {
+  const spokenValue = [clock, progress].map(({ value, unit }) => `${value} ${unit}`).join(', ');
+  return (
+    <Panel>
+      <View style={styles.content}>
+        <Row spread>
+          <Readout {...clock} variant="display" />
+          <Readout {...progress} variant="stat" />
+        </Row>
+        <Scrubber player={player} spokenValue={spokenValue}>
+          {children}
+        </Scrubber>
+        <TimelineKey ends={ends} entries={legend} />
+        <PlayControls player={player} />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+});

@@ -1,0 +1,79 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { clampFraction } from '../../../utils/replay/span';
+import { useWording } from '../../shared/hooks/useWording';
+import { radius, size, themedStyles } from '../../shared/theme/theme';
+import { sliderProps } from './sliderProps';
+import { useGlidingPlayhead } from './useGlidingPlayhead';
+import type { Player } from './usePlayer';
+
+const THUMB = 24;
+const TRACK = 6;
+
+interface Props {
+  player: Player;
+  /** What a screen reader says of the playhead's place. */
+  spokenValue: string;
+}
+
+/** The timeline. Its children are drawn under the track, to the same scale. */
+export function Scrubber({ player, spokenValue, children }: PropsWithChildren<Props>): ReactNode {
+  const { t } = useWording();
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const playhead = useGlidingPlayhead(player);
+  const atPlayhead = useAnimatedStyle(() => ({ transform: [{ translateX: playhead.get() * width }] }));
+
+  const holdUnderFinger = ({ x }: { x: number }): void => player.hold(clampFraction(x / width));
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .onBegin(holdUnderFinger)
+    .onStart(holdUnderFinger)
+    .onUpdate(holdUnderFinger)
+    .onFinalize(player.release);
+
+  function jumpTo(fraction: number): void {
+    player.hold(fraction);
+    player.release();
+  }
+
+  return (
+    <GestureDetector gesture={drag}>
+      <View
+        {...sliderProps(player.fraction, jumpTo)}
+        aria-label={t('replay:timeline')}
+        aria-valuetext={spokenValue}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={styles.target}
+      >
+        <View style={styles.track}>
+          <Animated.View style={[styles.played, atPlayhead]} />
+        </View>
+        {children}
+        <Animated.View style={[styles.needle, atPlayhead]} />
+        <Animated.View style={[styles.thumb, atPlayhead]} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  target: { minHeight: size.touchTarget, paddingTop: (THUMB - TRACK) / 2, gap: TRACK, cursor: 'pointer' },
+  track: { height: TRACK, borderRadius: radius.pill, backgroundColor: colors.meterTrack, overflow: 'hidden' },
+  played: { height: TRACK, left: '-100%', backgroundColor: colors.accent },
+  needle: { position: 'absolute', top: THUMB, bottom: 0, left: -0.5, width: 1, backgroundColor: colors.text },
+  thumb: {
+    position: 'absolute',
+    top: 0,
+    left: -THUMB / 2,
+    width: THUMB,
+    height: THUMB,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.text,
+  },
+}));

@@ -1,0 +1,14 @@
+import type { Wording } from '../../../utils/i18n/wording';
+import type { TornadoRecord } from '../../../utils/tornadoes/tornado';
+import type { Figure } from './Readout';
+
+export const NO_FIGURE = '–';
+
+/** A moment by the local clock of a tornado. One with no time on record shows only its day. */
+export function clockFigure({ t, format }: Wording, timeMs: number, event: TornadoRecord): Figure {
+  const { isTimeKnown, startTimeMs, timeZone } = event;
+  const heading = format.date(isTimeKnown ? timeMs : startTimeMs, timeZone, 'monthDay');
+  if (!isTimeKnown) return { heading, value: NO_FIGURE, unit: t('event:timeUnknown') };
+  const [value = '', ...rest] = format.zonedTime(timeMs, timeZone).split(/\s/);
+  return { heading, value, unit: rest.join(' ') };
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { HistoricWarning } from '../../../utils/replay/historicWarning';
+import { warningLevel } from '../../../utils/replay/warnings/warningLevel';
+import { Fill } from '../../shared/components/Fill';
+import { Icon } from '../../shared/components/Icon';
+import { Tag } from '../../shared/components/Tag';
+import { Text } from '../../shared/components/Text';
+import { Touchable } from '../../shared/components/Touchable';
+import { useWording } from '../../shared/hooks/useWording';
+import { radius, size, spacing } from '../../shared/theme/theme';
+import { WARNING_LOOKS } from '../../shared/warnings/warningLooks';
+
+interface Props {
+  warning: HistoricWarning;
+  /** In force at the replay's present moment. */
+  isCurrent: boolean;
+  timeZone: string;
+  onPress: () => void;
+}
+
+export function WarningRow({ warning, isCurrent, timeZone, onPress }: Props): ReactNode {
+  const { t, format } = useWording();
+  const { issuedMs, expiresMs, office, number } = warning;
+  const level = warningLevel(warning);
+  return (
+    <Touchable testID="warning-row" onPress={onPress} style={styles.row}>
+      <View style={[styles.stripe, { backgroundColor: WARNING_LOOKS[level].stroke }]} />
+      <Fill>
+        <Text variant="bodyStrong">{t(`warnings:level.${level}`)}</Text>
+        <Text variant="footnote" color="textSecondary">
+          {t('replay:warnings.period', {
+            from: format.time(issuedMs, timeZone),
+            to: format.zonedTime(expiresMs, timeZone),
+          })}
+        </Text>
+        <Text variant="caption" color="textTertiary">
+          {t('warnings:detail.office', { office, number })}
+        </Text>
+      </Fill>
+      {isCurrent && <Tag label={t('replay:warnings.inForce')} />}
+      <Icon name="chevron-right" size={20} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stripe: { alignSelf: 'stretch', width: size.meter, borderRadius: radius.pill },
+});

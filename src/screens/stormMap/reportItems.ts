@@ -1,4 +1,3 @@
-import { gapText } from '../../utils/alerts/alertWording';
 import { distanceKm } from '../../utils/geo/distance';
 import { dayAndTime } from '../../utils/i18n/dayAndTime';
 import { joinFacts } from '../../utils/i18n/wording';
@@ -7,6 +6,7 @@ import { KM_PER_MILE, KMH_PER_MS } from '../../utils/units/units';
 import type { IconName } from '../shared/components/Icon';
 import { tokens } from '../shared/theme/theme';
 import type { ItemContext, StormItem } from './stormItem';
+import { awayText } from './whereText';
 
 const CM_PER_INCH = 2.54;
 
@@ -39,7 +39,7 @@ function reportItem(report: StormReport, context: ItemContext): StormItem {
     facts: joinFacts(
       dayAndTime(wording, timeMs, nowMs, place.timeZone),
       location,
-      t('stormMap:away', { distance: gapText(wording, distanceKm(place, point)) }),
+      awayText(wording, distanceKm(place, point)),
     ),
     paragraphs: [comment, t('stormMap:reports.preliminary')].filter(Boolean),
     marker: { id, point, look: 'report', color, letter: t(`stormMap:reports.letter.${kind}`) },

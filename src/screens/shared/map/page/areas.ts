@@ -1,6 +1,7 @@
 import type { Feature } from 'geojson';
 import type { MapLibreMap } from 'maplibre-gl';
 import type { Polygon, Position } from '../../../../utils/geo/point';
+import { HATCHES } from '../hatches';
 import type { MapArea } from '../protocol';
 import { areaLayers } from './areaLayers';
 import { badgeFeature, badgeLayer } from './badges';
@@ -10,10 +11,6 @@ import { paintStroke, sprite } from './sprite';
 import type { Stage } from './stage';
 
 const SOLID = [1, 0];
-const RISING = 'M-8 8L8 -8M-16 0L0 -16M0 16L16 0';
-const RISING_DENSE = `${RISING}M-8 0L0 -8M0 8L8 0`;
-const FALLING_DENSE = 'M-8 -8L8 8M-8 0L0 8M0 -8L8 0';
-const HATCHES = { 1: RISING, 2: RISING_DENSE, 3: RISING_DENSE + FALLING_DENSE };
 
 /** Dark lines edged with light, which show on any fill in either theme. */
 function hatchPattern(map: MapLibreMap, hatch: keyof typeof HATCHES): string {

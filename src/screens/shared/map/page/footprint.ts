@@ -10,7 +10,7 @@ const LAYERS: LayerSpecification[] = [
     id: 'footprint-outlines',
     type: 'line',
     source: 'footprint',
-    paint: { 'line-color': ['get', 'color'], 'line-width': 1 },
+    paint: { 'line-color': ['get', 'color'], 'line-width': 1, 'line-opacity': 0.6 },
   },
   { id: 'footprint-bands', type: 'fill', source: 'footprint', paint: { 'fill-color': ['get', 'color'] } },
 ];

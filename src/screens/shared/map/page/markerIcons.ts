@@ -7,6 +7,8 @@ import { paintDisc, paintStroke, sprite } from './sprite';
 
 interface MarkerIcon {
   size: [width: number, height: number];
+  /** How far the icon's centre lies below the point that it marks. */
+  dropPx?: number;
   paint: (context: CanvasRenderingContext2D, palette: MapPalette, marker: MapMarker) => void;
 }
 
@@ -48,8 +50,9 @@ export const MARKER_ICONS: Record<MapMarker['look'], MarkerIcon> = {
     },
   },
   callout: {
-    size: [14, 72],
-    paint: (context, { text }) => paintStroke(context, 'M0 35V6A6 6 0 0 1 0 -6A6 6 0 0 1 0 6', 1.25, text),
+    size: [14, 42],
+    dropPx: 14,
+    paint: (context, { text }) => paintStroke(context, 'M0 20V-8A6 6 0 0 1 0 -20A6 6 0 0 1 0 -8', 1.25, text),
   },
 };
 

@@ -11,14 +11,15 @@ import type { Stage } from './stage';
 
 function markerFeature(map: MapLibreMap, marker: MapMarker, look: MapLook): Feature {
   const textSize = marker.look === 'place' ? 14 : 11.5;
-  const [, iconHeight] = MARKER_ICONS[marker.look].size;
-  const gapEm = (iconHeight / 2 + 3) / textSize;
+  const { size, dropPx = 0 } = MARKER_ICONS[marker.look];
+  const gapEm = (dropPx + size[1] / 2 + 3) / textSize;
   const below = ['top', [0, gapEm]];
   const elsewhere = ['bottom', [0, -gapEm], 'left', [gapEm, 0], 'right', [-gapEm, 0]];
   const isCallout = marker.look === 'callout';
   return pointFeature(toPosition(marker.point), {
     pressId: marker.id,
     icon: markerIcon(map, marker, look),
+    iconOffset: [0, dropPx],
     text: marker.label ?? '',
     textSize,
     ink: (isCallout ? marker.color : undefined) ?? paletteOf(look).text,
@@ -34,6 +35,7 @@ function markerLayer(look: MapLook): LayerSpecification {
     layout: {
       'symbol-z-order': 'source',
       'icon-image': ['get', 'icon'],
+      'icon-offset': ['get', 'iconOffset'],
       'icon-allow-overlap': true,
       'icon-padding': 0,
       'text-field': ['get', 'text'],

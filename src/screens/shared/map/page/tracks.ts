@@ -3,7 +3,7 @@ import type { LayerSpecification } from 'maplibre-gl';
 import { decodePath } from '../../../../utils/geo/pathCodec';
 import { RATING_LEVELS, type RatingLevel } from '../../../../utils/tornadoes/rating';
 import type { TrackGroup } from '../../../../utils/tornadoes/trackSet';
-import { ratingColors } from '../../theme/ratingColors';
+import { ratingColors, ratingLineColor } from '../../theme/ratingColors';
 import type { MapLook } from '../protocol';
 import { byZoom } from './byZoom';
 import { createDrawing } from './drawing';
@@ -11,8 +11,8 @@ import { feature, geoJson, linesFeature } from './features';
 import type { Stage } from './stage';
 
 function layersOfLevel(source: string, level: RatingLevel | null, { scheme }: MapLook): LayerSpecification[] {
-  const { lineOnDark, lineOnLight, lineWidth, lineOpacity } = ratingColors(level);
-  const color = scheme === 'dark' ? lineOnDark : lineOnLight;
+  const { lineWidth, lineOpacity } = ratingColors(level);
+  const color = ratingLineColor(level, scheme);
   const radius = lineWidth / 2 + 0.7;
   return [
     {

@@ -28,7 +28,7 @@ function borders(color: string): LineLayerSpecification[] {
       'line-opacity': byZoom([DETAIL_ZOOM, 0.1], [6, 0.3], [10, 0.45]),
       'line-width': byZoom([DETAIL_ZOOM, 0.5], [10, 1.1]),
     }),
-    line('states', { 'line-color': color, 'line-width': byZoom([2, 0.4], [5, 0.9], [10, 1.6]) }),
+    line('states', { 'line-color': color, 'line-width': byZoom([2, 0.6], [5, 1], [10, 1.6]) }),
   ];
 }
 

@@ -6,8 +6,8 @@ import type { PageState, Stage } from '../stage';
 import { GROUND_PARTS, planGround } from './groundPlan';
 import { onSurroundingsChange, surroundingsOf, type Surroundings } from './surroundings';
 
-const MIN_ZOOM = 6;
-const CELLS_PER_TILE = 20;
+const MIN_ZOOM = 7;
+const CELLS_PER_TILE = 16;
 /** Makes the cells square at about 39° north. */
 const LAT_PER_LON = 0.78;
 

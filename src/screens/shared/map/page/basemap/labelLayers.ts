@@ -78,11 +78,11 @@ function townNames(map: MapLibreMap, { look, markers = [] }: PageState): LayerSp
       'text-field': ['get', 'text'],
       'text-font': FONTS.regular,
       'text-size': ['interpolate', ['linear'], ['zoom'], 7, 11, 10, bySize(14, 13, 11.5)],
-      'text-variable-anchor': ['left', 'right', 'bottom', 'top'],
+      'text-variable-anchor': ['bottom', 'left', 'right', 'top'],
       'text-radial-offset': 0.55,
-      'text-padding': 5,
+      'text-padding': 3,
     },
-    paint: labelPaint(look),
+    paint: labelPaint(look, 'strong'),
   };
 }
 

@@ -6,13 +6,13 @@ const TILE_PX = 512;
 /** A box well beyond the edges of the view. */
 export interface Surroundings {
   bounds: Bounds;
-  /** Rounded down. */
+  /** The nearest whole zoom. */
   zoom: number;
 }
 
 /** They snap to a coarse grid, so that they seldom change while the map moves. */
 export function surroundingsOf(map: MapLibreMap): Surroundings {
-  const zoom = Math.floor(map.getZoom());
+  const zoom = Math.round(map.getZoom());
   const tileDeg = 360 / 2 ** zoom;
   const tiles = Math.ceil(Math.max(window.innerWidth, window.innerHeight) / TILE_PX) + 1;
   const reachDeg = tiles * tileDeg;

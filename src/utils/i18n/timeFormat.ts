@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../time/durations';
-import { wallClock, zoneRuleAt } from '../time/zones';
+import { wallClock, zoneAbbreviation } from '../time/zones';
 import type { Translate } from './createI18n';
 
 const DATE_STYLES = {
@@ -49,10 +49,6 @@ function time24(timeMs: number, timeZone: string): string {
   return wallClock(timeMs, timeZone).toISOString().slice(11, 16);
 }
 
-function zone(timeMs: number, timeZone: string): string {
-  return zoneRuleAt(timeMs, timeZone).abbreviation;
-}
-
 export function createTimeFormat(t: Translate, uses24HourClock: boolean): TimeFormat {
   function clock(timeMs: number, timeZone: string, showsMinutes: boolean): string {
     const text = time24(timeMs, timeZone);
@@ -64,10 +60,10 @@ export function createTimeFormat(t: Translate, uses24HourClock: boolean): TimeFo
 
   return {
     time: (timeMs, timeZone) => clock(timeMs, timeZone, true),
-    zonedTime: (timeMs, timeZone) => `${clock(timeMs, timeZone, true)} ${zone(timeMs, timeZone)}`,
+    zonedTime: (timeMs, timeZone) => `${clock(timeMs, timeZone, true)} ${zoneAbbreviation(timeMs, timeZone)}`,
     time24,
     hour: (timeMs, timeZone) => clock(timeMs, timeZone, false),
-    zone,
+    zone: zoneAbbreviation,
     date: (timeMs, timeZone, style) => formatDate(wallClock(timeMs, timeZone), style),
     day: (isoDay, style) => formatDate(new Date(isoDay), style),
     duration: durationMs => {

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import { DAY_MS, MINUTE_MS } from './durations';
-import { localDay, zoneRuleAt } from './zones';
+import { localDay, zoneAbbreviation, zoneRuleAt } from './zones';
 
 test('agrees with current tzdata in every U.S. and Canadian zone, whatever the device carries', () => {
   const zones = ['US', 'CA', 'PR'].flatMap(country => moment.tz.zonesForCountry(country));
@@ -19,4 +19,9 @@ test('an evening tornado keeps its local day', () => {
 
 test('the minute after midnight belongs to the new day', () => {
   expect(localDay(Date.parse('2013-05-21T05:01Z'), 'America/Chicago')).toBe('2013-05-21');
+});
+
+test('a tornado of the 1950s has its zone by name', () => {
+  expect(zoneAbbreviation(Date.parse('1953-05-29T02:00Z'), 'America/Denver')).toBe('MST');
+  expect(zoneAbbreviation(Date.parse('1953-06-09T21:08Z'), 'America/New_York')).toBe('EDT');
 });

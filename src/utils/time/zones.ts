@@ -60,6 +60,16 @@ export function zoneRuleAt(timeMs: number, timeZone: string): ZoneRule {
   };
 }
 
+/** Midwinter and midsummer of a year for which `Intl` has zone names. It has none before 1970. */
+const NAMED_SEASONS_MS = [Date.UTC(2010, 0), Date.UTC(2010, 6)];
+
+export function zoneAbbreviation(timeMs: number, timeZone: string): string {
+  const rule = zoneRuleAt(timeMs, timeZone);
+  if (timeMs >= 0) return rule.abbreviation;
+  const seasons = NAMED_SEASONS_MS.map(seasonMs => zoneRuleAt(seasonMs, timeZone));
+  return (seasons.find(season => season.offsetMs === rule.offsetMs) ?? rule).abbreviation;
+}
+
 /** A date whose UTC fields read what the clocks in the zone showed at that instant. */
 export function wallClock(timeMs: number, timeZone: string): Date {
   return new Date(timeMs + zoneRuleAt(timeMs, timeZone).offsetMs);

@@ -16,12 +16,11 @@ import {
 } from '../../../src/utils/tornadoes/sketch';
 import type { TornadoEvent } from '../../../src/utils/tornadoes/tornado';
 import { tornadoPath } from '../../../src/utils/tornadoes/tornadoPath';
-import type { AssetFiles } from '../../assets/assetGroup';
 import { readNorthAmerica } from '../../map/atlases';
-import { asciiJson } from './asciiJson';
 
 /** In square degrees: the outline drops a vertex whose triangle is smaller. */
 const OUTLINE_MIN_AREA = 0.04;
+const OUTBREAK_TRACKS = { framed: 8, drawn: 60 };
 /** An equidistant cone, true along 40° N, placed to fit the lower 48 states and southern Canada. */
 const CONE = { meridian: -96, apexLat: 108.3, turnPerDegree: 0.0112, unitsPerDegree: 23, apexY: -1260 };
 
@@ -67,12 +66,18 @@ function drawContinent(events: TornadoEvent[]): ArchiveSketches['continent'] {
   };
 }
 
+/** Framed on its longest tracks, since a few strays can spread an outbreak over half the continent. */
+function drawOutbreak(members: TornadoEvent[]): Sketch {
+  const longest = members.toSorted((a, b) => (b.lengthKm ?? 0) - (a.lengthKm ?? 0));
+  const frame = boundsOf(longest.slice(0, OUTBREAK_TRACKS.framed).flatMap(straightPath));
+  return sketchEvents(longest.slice(0, OUTBREAK_TRACKS.drawn), fitSquare(frame));
+}
+
 /** Small pictures of the archive, drawn ahead so that showing them reads no shard and starts no map. */
-export function drawSketches(events: TornadoEvent[]): AssetFiles {
+export function drawSketches(events: TornadoEvent[]): ArchiveSketches {
   const sketches: ArchiveSketches = { continent: drawContinent(events), outbreaks: {} };
   for (const id of new Set(events.flatMap(event => event.outbreakId ?? []))) {
-    const members = events.filter(event => event.outbreakId === id);
-    sketches.outbreaks[id] = sketchEvents(members, fitSquare(boundsOf(members.flatMap(straightPath))));
+    sketches.outbreaks[id] = drawOutbreak(events.filter(event => event.outbreakId === id));
   }
-  return { sketches: asciiJson(sketches) };
+  return sketches;
 }

@@ -15,6 +15,7 @@ import { tornadoPath } from '../../../src/utils/tornadoes/tornadoPath';
 import type { AssetFiles } from '../../assets/assetGroup';
 import { asciiJson } from './asciiJson';
 import { cluster, jointBounds } from './cluster';
+import { drawSketches } from './drawSketches';
 import { encodeShard, type PlacedRow } from './encodeShard';
 
 export interface Catalogue {
@@ -40,9 +41,9 @@ function placeRow({ footprintGeo, ...tornado }: TornadoEvent, narrative?: string
   if (touchdown === null)
     throw new Error(`"${tornado.id}" is not a tornado's id, so it could never be found`);
   return {
-    ...toRow(tornado),
     bounds: boundsOf([...tornadoPath(tornado), toPosition(touchdown.start)]),
     annexes: { footprints: footprintGeo ? encodeFootprint(footprintGeo) : undefined, narratives: narrative },
+    ...toRow(tornado),
   };
 }
 
@@ -63,5 +64,10 @@ export function encodeCatalogue({ events, outbreaks, narratives, manifest }: Cat
       Object.assign(files, encodeShard(name, cluster(rows, ROWS_PER_BLOCK)));
     });
   }
-  return { ...files, index: asciiJson(index), outbreaks: asciiJson(outbreaks) };
+  return {
+    ...files,
+    index: asciiJson(index),
+    outbreaks: asciiJson(outbreaks),
+    sketches: asciiJson(drawSketches(events)),
+  };
 }

@@ -1,6 +1,6 @@
 import type { Bounds } from '../../../src/utils/geo/point';
 import { annexName, SEPARATOR, type Annex } from '../../../src/utils/tornadoes/catalogue/layout';
-import type { Cells, Row } from '../../../src/utils/tornadoes/catalogue/row';
+import { COLUMNS, type Row } from '../../../src/utils/tornadoes/catalogue/row';
 import type { AssetFiles } from '../../assets/assetGroup';
 import { asciiJson } from './asciiJson';
 import { jointBounds } from './cluster';
@@ -14,11 +14,10 @@ export interface PlacedRow extends Row {
 
 function encodeRows(blocks: PlacedRow[][]): string {
   const cells = blocks.flat().map(row => row.cells);
-  const names = Object.keys(cells[0] ?? {}) as (keyof Cells)[];
   return [
     asciiJson(blocks.map(jointBounds)),
     blocks.map(rows => rows.map(row => row.lines).join(SEPARATOR.row)).join(SEPARATOR.block),
-    ...names.map(name => name + SEPARATOR.field + encodeColumn(cells.map(cell => cell[name]))),
+    ...COLUMNS.map(name => name + SEPARATOR.field + encodeColumn(cells.map(cell => cell[name]))),
   ].join(SEPARATOR.line);
 }
 

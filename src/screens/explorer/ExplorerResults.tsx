@@ -17,6 +17,8 @@ const OutbreakList = deferred(async () => (await import('./results/OutbreakList'
 const StoryView = deferred(async () => (await import('./story/StoryView')).StoryView);
 
 const RESTING_SHEET_SHARE = 0.44;
+/** The totals and one row. */
+const MIN_SHEET_HEIGHT = 244;
 /** About 100 m, as in the city table. */
 const PRESS_DECIMALS = 3;
 
@@ -36,7 +38,7 @@ export function ExplorerResults({ search, place, height, coveredTop, params, onC
   const listExpansion = useState(false);
   const storyExpansion = useState(true);
   const [isExpanded, setIsExpanded] = view === 'story' ? storyExpansion : listExpansion;
-  const restingHeight = Math.round(height * RESTING_SHEET_SHARE);
+  const restingHeight = Math.max(MIN_SHEET_HEIGHT, Math.round(height * RESTING_SHEET_SHARE));
 
   return (
     <>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ANY_OUTBREAK } from '../../utils/tornadoes/tornadoQuery';
 import type { TabProps } from '../navigation/routes';
 import { DeadEnd } from '../shared/components/DeadEnd';
@@ -26,8 +26,8 @@ export function ExplorerScreen({ route: { params = {} }, navigation }: TabProps<
   const { top } = useSafeAreaInsets();
   const { search, hasCentre, place } = useExplorerSearch(params);
   const [isSearchingCity, setIsSearchingCity] = useState(false);
-  // The frame is a first guess, so that the rows need not wait for a layout.
-  const [height, setHeight] = useState(useSafeAreaFrame().height);
+  // The window is a first guess, so that the rows need not wait for a layout.
+  const [height, setHeight] = useState(useWindowDimensions().height);
   const [controlsHeight, setControlsHeight] = useState(0);
 
   if (search && namesUnknownOutbreak(search)) return <DeadEnd detail={t('common:link.problem.outbreak')} />;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { joinFacts } from '../../utils/i18n/wording';
 import { recordNotes } from '../../utils/tornadoes/coverage';
+import { distanceAway } from '../../utils/tornadoes/distanceAway';
 import type { TornadoRecord } from '../../utils/tornadoes/tornado';
 import { deathCount } from '../../utils/tornadoes/tornadoCounts';
 import { tornadoTitle } from '../../utils/tornadoes/tornadoTitle';
@@ -28,7 +29,7 @@ export function TornadoRow({ tornado, distanceKm, isPicked = false }: Props): Re
   const { id, fatalities, lengthKm } = tornado;
   const length = lengthKm === null ? null : format.distance(lengthKm, lengthKm < 0.1 ? 2 : 1);
   const notes = joinFacts(
-    distanceKm !== undefined && t('story:away', { distance: format.distance(distanceKm, 1).text }),
+    distanceKm !== undefined && distanceAway(wording, distanceKm),
     ...recordNotes(t, tornado),
   );
   return (
@@ -56,7 +57,7 @@ export function TornadoRow({ tornado, distanceKm, isPicked = false }: Props): Re
         <Text>
           {length.value}{' '}
           <Text variant="footnote" color="textSecondary">
-            {length.unit}
+            {distanceKm === undefined ? length.unit : t('explorer:path', { unit: length.unit })}
           </Text>
         </Text>
       )}

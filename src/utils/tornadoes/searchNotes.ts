@@ -1,4 +1,4 @@
-import type { Wording } from '../i18n/wording';
+import { joinFacts, type Wording } from '../i18n/wording';
 import type { Country } from '../places/place';
 import type { ArchiveManifest } from './archiveManifest';
 import { isNotableOnly, lastRecordDay, overlapsCanadianGap } from './coverage';
@@ -43,16 +43,13 @@ export function searchNotes(
   return notes;
 }
 
-/** The caption of a total: "Records end Aug 27, 2026". Null where no record covers the search. */
-export function recordsEnd({ t, format }: Wording, { manifest, countries }: SearchScope): string | null {
+/** The caption of a total: "Records end Aug 27, 2026". Empty where no record covers the search. */
+export function recordsEnd({ t, format }: Wording, { manifest, countries }: SearchScope): string {
   if (isNotableOnly(manifest)) return t('story:coverage.notableTotal');
-  const ends = countries.flatMap(country => {
+  const key = countries.length === 1 ? 'story:coverage.recordsEnd' : 'story:coverage.endIn';
+  const ends = countries.map(country => {
     const day = lastRecordDay(manifest, country);
-    if (day === undefined) return [];
-    const date = format.day(day);
-    return countries.length === 1
-      ? date
-      : t('story:coverage.endIn', { date, country: t(`common:country.${country}`) });
+    return day && t(key, { date: format.day(day), country: t(`common:country.${country}`) });
   });
-  return ends.length === 0 ? null : t('story:coverage.recordsEnd', { ends: ends.join(', ') });
+  return joinFacts(...ends);
 }

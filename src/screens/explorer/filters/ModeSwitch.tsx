@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { ANY_OUTBREAK } from '../../../utils/tornadoes/tornadoQuery';
 import { Segmented } from '../../shared/components/Segmented';
 import { useWording } from '../../shared/hooks/useWording';
@@ -6,6 +7,9 @@ import { spacing, themedStyles } from '../../shared/theme/theme';
 import { centredOn, type ExplorerParams, type ParamsProps } from '../explorerParams';
 
 const MODES = ['near', 'city', 'outbreaks'] as const;
+
+/** At the standard text size. */
+const WIDTH_FOR_FULL_LABELS = 355;
 
 type Mode = (typeof MODES)[number];
 
@@ -20,19 +24,24 @@ export function ModeSwitch({
   onSearchCity,
 }: ParamsProps & { onSearchCity: () => void }): ReactNode {
   const { t } = useWording();
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
+  const labels = width < WIDTH_FOR_FULL_LABELS * fontScale ? 'shortMode' : 'mode';
   const enter: Record<Mode, () => void> = {
     near: () => onChange(centredOn({}, params)),
     city: onSearchCity,
     outbreaks: () => onChange({ outbreak: ANY_OUTBREAK }),
   };
   return (
-    <Segmented
-      options={MODES}
-      value={modeOf(params)}
-      labelOf={mode => t(`explorer:mode.${mode}`)}
-      onChange={mode => enter[mode]()}
-      style={useStyles().floating}
-    />
+    <View onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width || width)}>
+      <Segmented
+        options={MODES}
+        value={modeOf(params)}
+        labelOf={mode => t(`explorer:${labels}.${mode}`)}
+        onChange={mode => enter[mode]()}
+        style={useStyles().floating}
+      />
+    </View>
   );
 }
 

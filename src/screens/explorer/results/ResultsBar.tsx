@@ -46,6 +46,14 @@ export function ResultsBar({
           onPress={() => navigation.navigate('Replay', { id: outbreak.id })}
         />
       )}
+      {!near && !outbreak && !place && (
+        <Button
+          look="text"
+          icon="map-marker-plus-outline"
+          label={t('common:noPlace.action')}
+          onPress={() => navigation.navigate('Search')}
+        />
+      )}
       <Fill />
       {view === 'list' && (
         <SortButton order={order} hasCentre={near !== undefined} onChoose={sort => onChange({ sort })} />

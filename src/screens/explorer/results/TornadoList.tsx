@@ -59,7 +59,7 @@ export function TornadoList({ search, order, picked, onChange }: Props): ReactNo
       ListHeaderComponent={<SearchNotices search={search} onChange={onChange} />}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReachedThreshold={4}
-      onEndReached={() => setScrolled({ rows, count: count + PAGE_ROWS })}
+      onEndReached={count < rows.length ? () => setScrolled({ rows, count: count + PAGE_ROWS }) : null}
     />
   );
 }

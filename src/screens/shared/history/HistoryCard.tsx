@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { joinFacts } from '../../../utils/i18n/wording';
 import type { Locality } from '../../../utils/places/place';
 import { FIRST_YEAR } from '../../../utils/tornadoes/coverage';
 import { recordsEnd } from '../../../utils/tornadoes/searchNotes';
@@ -59,7 +58,8 @@ export function HistoryCard({ place: { lat, lon, timeZone } }: { place: Locality
         </Fill>
       </Row>
       <Text variant="caption" color="textSecondary">
-        {joinFacts(recordsEnd(wording, search), countries.includes('CA') && t('story:coverage.canadianGaps'))}
+        {recordsEnd(wording, search)}
+        {countries.includes('CA') && `\n${t('tornadoes:incomplete')}. ${t('story:coverage.canadianGaps')}`}
       </Text>
     </Card>
   );

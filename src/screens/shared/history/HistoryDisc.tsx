@@ -17,7 +17,7 @@ export function HistoryDisc({ matches, near }: { matches: Matches; near: Circle 
   );
   return (
     <View style={styles.disc}>
-      <TrackThumbnail sketch={sketch} />
+      <TrackThumbnail sketch={sketch} size={84} />
       <View style={styles.centre} />
     </View>
   );
@@ -25,8 +25,6 @@ export function HistoryDisc({ matches, near }: { matches: Matches; near: Circle 
 
 const useStyles = themedStyles(({ colors, scheme }) => ({
   disc: {
-    width: 86,
-    height: 86,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { distanceAway } from '../../../utils/tornadoes/distanceAway';
 import type { TornadoRecord } from '../../../utils/tornadoes/tornado';
 import { Fill } from '../components/Fill';
 import { RatingBadge } from '../components/RatingBadge';
@@ -31,7 +32,8 @@ function Fact({ label, tornado, value }: FactProps): ReactNode {
 
 /** A place's story, in a line for each tornado that stands out. */
 export function HistoryFacts({ search, timeZone }: { search: ArchiveSearch; timeZone: string }): ReactNode {
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const story = usePlaceStory(search, timeZone);
   if (story === null) return null;
   const { strongest, closest, latest, onThisDay } = story;
@@ -41,7 +43,7 @@ export function HistoryFacts({ search, timeZone }: { search: ArchiveSearch; time
       <Fact
         label={t('story:closest')}
         tornado={closest.tornado}
-        value={t('story:away', { distance: format.distance(closest.distanceKm, 1).text })}
+        value={distanceAway(wording, closest.distanceKm)}
       />
       <Fact label={t('story:latest')} tornado={latest} />
       {onThisDay[0] && <Fact label={t('story:onThisDay')} tornado={onThisDay[0]} />}

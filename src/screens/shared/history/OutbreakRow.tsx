@@ -26,7 +26,7 @@ export function OutbreakRow({ outbreak, sketch = [] }: { outbreak: Outbreak; ske
       style={styles.row}
     >
       <View style={styles.thumbnail}>
-        <TrackThumbnail sketch={sketch} />
+        <TrackThumbnail sketch={sketch} size={40} />
       </View>
       <Fill>
         <Text variant="bodyStrong">{outbreak.name}</Text>
@@ -43,8 +43,6 @@ export function OutbreakRow({ outbreak, sketch = [] }: { outbreak: Outbreak; ske
 const useStyles = themedStyles(({ scheme }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
   thumbnail: {
-    width: 48,
-    height: 48,
     padding: spacing.xs,
     marginRight: spacing.xs,
     borderRadius: spacing.md,

@@ -4,14 +4,13 @@ import { SQUARE_SIZE, type Sketch } from '../../../utils/tornadoes/sketch';
 import { ratingColors } from '../theme/ratingColors';
 import { useTheme } from '../theme/theme';
 
-/** Turns the map's line widths, which are in points, into the sketch's units. */
-const LINE_SCALE = 1.7;
+/** Lines are this much of their width on the map. */
+const LINE_SHARE = 0.62;
 
-/** Fills its square parent. */
-export function TrackThumbnail({ sketch }: { sketch: Sketch }): ReactNode {
+export function TrackThumbnail({ sketch, size }: { sketch: Sketch; size: number }): ReactNode {
   const ink = useTheme().scheme === 'dark' ? 'lineOnDark' : 'lineOnLight';
   return (
-    <Svg aria-hidden width="100%" height="100%" viewBox={`0 0 ${SQUARE_SIZE} ${SQUARE_SIZE}`}>
+    <Svg aria-hidden width={size} height={size} viewBox={`0 0 ${SQUARE_SIZE} ${SQUARE_SIZE}`}>
       {sketch.map(({ level, d }) => {
         const line = ratingColors(level);
         return (
@@ -21,7 +20,7 @@ export function TrackThumbnail({ sketch }: { sketch: Sketch }): ReactNode {
             fill="none"
             stroke={line[ink]}
             strokeOpacity={line.lineOpacity}
-            strokeWidth={line.lineWidth * LINE_SCALE}
+            strokeWidth={(line.lineWidth * LINE_SHARE * SQUARE_SIZE) / size}
             strokeLinecap="round"
             strokeLinejoin="round"
           />

@@ -1,6 +1,7 @@
 export const explorer = {
   map: 'Map of the listed tornadoes',
   mode: { near: 'Near place', city: 'Search city', outbreaks: 'Famous outbreaks' },
+  shortMode: { near: 'Near place', city: 'Search city', outbreaks: 'Outbreaks' },
   chip: '{{name}}: {{value}}',
   any: 'Any',
   radius: { title: 'Radius', everywhere: 'Everywhere' },
@@ -63,6 +64,7 @@ export const explorer = {
     unfiltered: 'Try a wider radius or another place.',
     clear: 'Clear',
   },
+  path: '{{unit}} path',
   outbreak: { title: 'Outbreak', replay: 'Replay outbreak' },
   city: {
     yours: 'Your places',

@@ -12,8 +12,8 @@ export type TrackedTornado = Omit<TornadoEvent, 'footprintGeo'>;
 
 type Reworked = 'id' | 'startTimeMs' | 'endTimeMs' | 'start' | 'end' | 'trackGeo';
 
-/** A tornado's value in each column. Times are local, so that filters and charts need no zone rules. */
-export interface Cells extends Omit<TrackedTornado, Reworked> {
+/** Times are local, so that filters and charts need no zone rules. */
+interface Storable extends Omit<TrackedTornado, Reworked> {
   /** Null where the id follows from the touchdown, as nearly all do. */
   irregularId: string | null;
   /** Days since 1970 on the local calendar. */
@@ -22,6 +22,35 @@ export interface Cells extends Omit<TrackedTornado, Reworked> {
   zoneOffsetMs: number;
   durationMinutes: number | null;
 }
+
+/** The layout of a row. `fromRow` does not compile until a new field of a tornado is listed here. */
+export const COLUMNS = [
+  'irregularId',
+  'country',
+  'name',
+  'nearPlace',
+  'timeZone',
+  'zoneOffsetMs',
+  'day',
+  'minuteOfDay',
+  'isTimeKnown',
+  'durationMinutes',
+  'rating',
+  'isRatingEstimated',
+  'isEndEstimated',
+  'lengthKm',
+  'widthM',
+  'fatalities',
+  'injuries',
+  'propertyLoss',
+  'source',
+  'isPreliminary',
+  'trackQuality',
+  'shapeSource',
+  'outbreakId',
+] as const;
+
+export type Cells = Pick<Storable, (typeof COLUMNS)[number]>;
 
 export interface Row {
   cells: Cells;
@@ -36,12 +65,12 @@ export function toRow(tornado: TrackedTornado): Row {
   const ends = tornadoPath({ start, end, trackGeo: null });
   return {
     cells: {
-      ...facts,
       irregularId: id === tornadoId(tornado) ? null : id,
       day,
       minuteOfDay: (startTimeMs + zoneOffsetMs - day * DAY_MS) / MINUTE_MS,
       zoneOffsetMs,
       durationMinutes: endTimeMs === null ? null : (endTimeMs - startTimeMs) / MINUTE_MS,
+      ...facts,
     },
     lines: (trackGeo === null ? [ends] : [ends, trackGeo]).map(encodePath).join(SEPARATOR.track),
   };
@@ -54,12 +83,13 @@ export function fromRow({ cells, lines }: Row): TrackedTornado {
   if (start === undefined) throw new Error('A row of the catalogue has no touchdown');
   const startTimeMs = day * DAY_MS + minuteOfDay * MINUTE_MS - zoneOffsetMs;
   return {
-    ...facts,
     id: irregularId ?? tornadoId({ country: facts.country, startTimeMs, start }),
     startTimeMs,
     endTimeMs: durationMinutes === null ? null : startTimeMs + durationMinutes * MINUTE_MS,
     start,
     end,
     trackGeo,
+    downloaded: false,
+    ...facts,
   };
 }

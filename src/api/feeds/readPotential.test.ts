@@ -1,4 +1,12 @@
 import { createTestPotential } from '../../../test/fakes/createTestPotential';
+import {
+  boxEastOf,
+  collection,
+  minute,
+  NWS_POINT,
+  NWS_WARNINGS,
+  nwsAlert,
+} from '../../../test/fixtures/alerts';
 import { anchorage, detroit, moore, toronto } from '../../../test/fixtures/places';
 import {
   mesoscaleLayer,
@@ -11,33 +19,10 @@ import { HOUR_MS, MINUTE_MS } from '../../utils/time/durations';
 
 const DOWN = { status: 503, body: '' };
 const ALL_MODELS = /nomads|GetFeatureInfo/;
-const KM_PER_DEGREE = 110.95;
 
-const alertReply = (event, ends, geometry = null) => ({
-  features: [
-    {
-      geometry,
-      properties: {
-        id: event,
-        event,
-        status: 'Actual',
-        messageType: 'Alert',
-        sent: '2026-05-06T21:15:00Z',
-        expires: ends,
-        ends,
-      },
-    },
-  ],
-});
-
-/** A tornado warning until 22:10 UTC, whose nearest edge is this far north of Moore. */
-function warnNorthOfMoore(http, km) {
-  const ring = squareAround({ lat: moore.lat + km / KM_PER_DEGREE + 0.2, lon: moore.lon }, 0.2);
-  http.reply(
-    'event=Tornado',
-    alertReply('Tornado Warning', '2026-05-06T22:10:00Z', { type: 'Polygon', coordinates: [ring] }),
-  );
-}
+/** A tornado warning until 22:10 UTC, whose nearest edge is this far from Moore. */
+const warnNearMoore = (http, km) =>
+  http.reply(NWS_WARNINGS, collection(nwsAlert({ ends: minute(50), geometry: boxEastOf(moore, km) })));
 
 const overMoore = (label, times) => outlookFile(outlookFeature(label, [[squareAround(moore, 1)]], times));
 const subsByHour = ({ hours }, key) => hours.map(hour => hour.ingredients.find(each => each.key === key).sub);
@@ -100,7 +85,7 @@ describe('coverage', () => {
 describe('the floor of 8', () => {
   test('is set by a tornado warning 18 km away, for the hours that it reaches', async () => {
     const { http, scoreAt } = createTestPotential('quiet');
-    warnNorthOfMoore(http, 18);
+    warnNearMoore(http, 18);
     const { hourly, floor } = await scoreAt(moore);
     expect(hourly).toEqual([8, 8, 1, 1, 1, 1]);
     expect(floor.distanceKm).toBeCloseTo(18, 0);
@@ -108,14 +93,14 @@ describe('the floor of 8', () => {
 
   test('is not set by one 30 km away', async () => {
     const { http, scoreAt } = createTestPotential('quiet');
-    warnNorthOfMoore(http, 30);
+    warnNearMoore(http, 30);
     expect(await scoreAt(moore)).toMatchObject({ score: 1, floor: null, isFloorUnchecked: false });
   });
 
   test('comes and goes with the warning, between model runs', async () => {
     const { http, clock, scoreAt, requestsTo } = createTestPotential('quiet', '2026-05-06T22:00:00Z');
     const scores = [(await scoreAt(moore)).score];
-    warnNorthOfMoore(http, 18);
+    warnNearMoore(http, 18);
     for (const minutes of [9, 1]) {
       clock.advance(minutes * MINUTE_MS);
       scores.push((await scoreAt(moore)).score);
@@ -126,7 +111,7 @@ describe('the floor of 8', () => {
 
   test('holds when no model answers', async () => {
     const { http, scoreAt } = createTestPotential('quiet');
-    warnNorthOfMoore(http.on(ALL_MODELS, DOWN), 18);
+    warnNearMoore(http.on(ALL_MODELS, DOWN), 18);
     expect(await scoreAt(moore)).toMatchObject({
       score: 8,
       coverage: null,
@@ -136,13 +121,13 @@ describe('the floor of 8', () => {
 
   test('never lowers a score', async () => {
     const { http, scoreAt } = createTestPotential('severe', '2026-05-06T20:20:00Z');
-    warnNorthOfMoore(http, 18);
+    warnNearMoore(http, 18);
     expect((await scoreAt(moore)).hours[2]).toMatchObject({ score: 9, floor: expect.anything() });
   });
 
   test('is flagged as unchecked when the search for warnings fails', async () => {
     const { http, scoreAt } = createTestPotential('quiet');
-    http.on('event=Tornado', DOWN);
+    http.on(NWS_WARNINGS, DOWN);
     expect((await scoreAt(moore)).isFloorUnchecked).toBe(true);
   });
 });
@@ -150,7 +135,7 @@ describe('the floor of 8', () => {
 describe('a product counts only in the hours that it is valid', () => {
   test('a watch', async () => {
     const { http, scoreAt } = createTestPotential('quiet');
-    http.reply('point=', alertReply('Severe Thunderstorm Watch', '2026-05-07T00:00:00Z'));
+    http.reply(NWS_POINT, collection(nwsAlert({ event: 'Severe Thunderstorm Watch', ends: minute(160) })));
     expect(subsByHour(await scoreAt(moore), 'lift')).toEqual([0.6, 0.6, 0.6, 0, 0, 0]);
   });
 

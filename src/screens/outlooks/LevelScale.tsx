@@ -7,6 +7,7 @@ import { Row } from '../shared/components/Row';
 import { Text } from '../shared/components/Text';
 import { useWording } from '../shared/hooks/useWording';
 import { spacing, themedStyles, tokens } from '../shared/theme/theme';
+import { inkOn } from './inkOn';
 
 interface Props {
   outlook: Outlook;
@@ -45,11 +46,11 @@ export function LevelScale(props: Props): ReactNode {
   const steps = stepsOf(props, wording);
   if (steps.length === 0) return null;
   return (
-    <Row gap="xs" role="group" aria-label={wording.t('outlooks:legend')}>
+    <Row spread gap="xs" role="group" aria-label={wording.t('outlooks:legend')}>
       {steps.map(({ mark, name, fill, isHere }) => (
-        <View key={mark} accessible style={styles.step}>
+        <View key={mark} accessible style={[styles.step, name !== undefined && styles.named]}>
           <View style={[styles.swatch, { backgroundColor: fill }, isHere && styles.ringed]}>
-            <Text variant="caption" color={tokens.outlook.TSTM.text}>
+            <Text variant="caption" color={inkOn(fill)}>
               {mark}
             </Text>
           </View>
@@ -78,5 +79,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  // Equal widths where there is room, while a narrow phone still gives the longer names more.
+  named: { maxWidth: 58 },
   ringed: { borderColor: colors.text },
 }));

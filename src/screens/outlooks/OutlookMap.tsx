@@ -9,7 +9,7 @@ import type { MapArea, MapMarker } from '../shared/map/protocol';
 import { useTheme, type Theme } from '../shared/theme/theme';
 import { HATCH_DENSITY } from './hatching';
 
-const VIEW_RADIUS_KM = 750;
+const VIEW_RADIUS_KM = 650;
 
 function toMapArea(level: OutlookArea, id: string, { scheme, colors }: Theme): MapArea {
   const { area, fill, stroke } = level;
@@ -25,7 +25,7 @@ function toMapArea(level: OutlookArea, id: string, { scheme, colors }: Theme): M
     };
   }
   // The agency's outlines are chosen for white paper, and vanish on a dark map.
-  const paint = scheme === 'light' ? { fillOpacity: 0.75, stroke } : { fillOpacity: 0.5, stroke: fill };
+  const paint = scheme === 'light' ? { fillOpacity: 0.7, stroke } : { fillOpacity: 0.65, stroke: fill };
   return { id, area, fill, width: 1.25, ...paint };
 }
 

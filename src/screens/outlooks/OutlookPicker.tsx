@@ -50,5 +50,5 @@ export function OutlookPicker({ choice, onChoose }: PickerProps): ReactNode {
 const styles = StyleSheet.create({
   picker: { ...readableColumn, paddingTop: spacing.sm },
   days: { marginHorizontal: spacing.gutter },
-  layers: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  layers: { flexGrow: 1, justifyContent: 'space-evenly', paddingVertical: spacing.sm },
 });

@@ -13,27 +13,25 @@ import { useFeed } from '../shared/hooks/useFeed';
 import { useWording } from '../shared/hooks/useWording';
 import { PlaceNotice } from '../shared/places/PlaceNotice';
 import { spacing } from '../shared/theme/theme';
+import { OutlookFooter } from './OutlookFooter';
 import { OutlookMap } from './OutlookMap';
 import { OutlookPicker, type PickerProps } from './OutlookPicker';
 import { OutlookSummary } from './OutlookSummary';
 
 export function OutlookView({ place, choice, onChoose }: PickerProps & { place: Place }): ReactNode {
   const { t } = useWording();
+  const insets = useSafeAreaInsets();
   const product = productFor(choice.day, choice.layer);
   const reading = useFeed(outlookFeed, product, useIsFocused());
+  const outlook = fetchedOf(reading.state)?.value;
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
   return (
     <Fill style={styles.screen}>
-      <OutlookMap
-        product={product}
-        areas={fetchedOf(reading.state)?.value.areas}
-        place={place}
-        covered={{ top, bottom }}
-      />
+      <OutlookMap product={product} areas={outlook?.areas} place={place} covered={{ top, bottom }} />
       <View
         onLayout={event => setTop(event.nativeEvent.layout.height)}
-        style={[styles.picker, { paddingTop: useSafeAreaInsets().top }]}
+        style={[styles.picker, { paddingTop: insets.top }]}
       >
         <OutlookPicker choice={choice} onChoose={onChoose} />
       </View>
@@ -44,9 +42,10 @@ export function OutlookView({ place, choice, onChoose }: PickerProps & { place: 
         >
           <PlaceNotice />
           <ReadingView reading={reading} failureTitle={t('outlooks:failed')} timeZone={place.timeZone}>
-            {outlook => <OutlookSummary outlook={outlook} place={place} />}
+            {shown => <OutlookSummary outlook={shown} place={place} />}
           </ReadingView>
         </ScrollView>
+        {outlook && <OutlookFooter outlook={outlook} timeZone={place.timeZone} />}
       </Panel>
     </Fill>
   );
@@ -55,8 +54,8 @@ export function OutlookView({ place, choice, onChoose }: PickerProps & { place: 
 const styles = StyleSheet.create({
   screen: { justifyContent: 'space-between' },
   picker: { pointerEvents: 'box-none' },
-  panel: { maxHeight: '50%' },
-  content: { gap: spacing.md, padding: spacing.gutter, paddingBottom: spacing.sm },
+  panel: { maxHeight: '54%' },
+  content: { gap: spacing.md, padding: spacing.gutter, paddingBottom: spacing.md },
   // About the height of a summary, so that the map does not jump when one arrives.
-  reserved: { minHeight: 216 },
+  reserved: { minHeight: 222 },
 });

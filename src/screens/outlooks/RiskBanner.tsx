@@ -12,13 +12,14 @@ import { useNow } from '../shared/hooks/useClockSelector';
 import { useWording } from '../shared/hooks/useWording';
 import { radius, spacing, tokens } from '../shared/theme/theme';
 import { useColor, type Color } from '../shared/theme/useColor';
+import { inkOn } from './inkOn';
 
 const PLAIN = { banner: 'surfaceRaised', onBanner: 'text' };
 
 function bannerColors({ areas }: Outlook, risk: PlaceRisk): { banner: Color; onBanner: Color } {
   if (risk.category) return tokens.outlook[risk.category];
   const chance = areas.find(level => level.kind === 'probability' && level.percent === risk.probabilityPct);
-  return chance ? { banner: chance.fill, onBanner: tokens.outlook.TSTM.text } : PLAIN;
+  return chance ? { banner: chance.fill, onBanner: inkOn(chance.fill) } : PLAIN;
 }
 
 export function RiskBanner({

@@ -17,9 +17,8 @@ export function Disclaimer(): ReactNode {
       <Row gap="md" style={styles.content}>
         <Icon name="shield-alert-outline" size={22} />
         <Fill>
-          <Text variant="footnote">{t('potential:disclaimer')}</Text>
           <Text variant="footnote" color="textSecondary">
-            {t('potential:followOfficial')}
+            <Text variant="footnote">{t('potential:disclaimer')}</Text> {t('potential:followOfficial')}
           </Text>
         </Fill>
       </Row>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { NearbyWarning } from '../../utils/alerts/alertSummary';
-import { gapText } from '../../utils/alerts/alertWording';
+import { gapDistance } from '../../utils/i18n/gapDistance';
 import type { Wording } from '../../utils/i18n/wording';
 import type { Place } from '../../utils/places/place';
 import { FLOOR_SCORE } from '../../utils/potential/warningFloor';
@@ -11,7 +11,7 @@ function reason(wording: Wording, distanceKm: number | null, place: string): str
   const facts = { place, score: FLOOR_SCORE };
   if (distanceKm === null) return wording.t('potential:floor.near', facts);
   if (distanceKm === 0) return wording.t('potential:floor.here', facts);
-  return wording.t('potential:floor.away', { ...facts, distance: gapText(wording, distanceKm) });
+  return wording.t('potential:floor.away', { ...facts, distance: gapDistance(wording, distanceKm).text });
 }
 
 export function FloorNotice({ floor, place }: { floor: NearbyWarning; place: Place }): ReactNode {

@@ -13,7 +13,7 @@ export const potential = {
   hourUnknown: '{{time}}: no data',
   disclaimer: 'Informational, not a probability or official warning.',
   followOfficial: 'Follow official warnings and local guidance.',
-  lowIsNotSafe: 'Low does not mean safe. Tornadoes can still form.',
+  lowIsNotSafe: 'Low does not mean safe.',
   uncalibrated: {
     short: 'Uncalibrated',
     title: 'Uncalibrated in Canada',

@@ -3,7 +3,7 @@ import type { GeometryCollection, MultiPolygon, Polygon, Topology } from 'topojs
 import type { Position } from '../../src/utils/geo/point';
 
 /** `ct` is a point for the label, and `gu` the country of a state or province. */
-type Properties = { ct?: Position; gu?: string };
+type Properties = { name?: string; ct?: Position; gu?: string };
 
 export type AtlasArea = Polygon<Properties> | MultiPolygon<Properties>;
 

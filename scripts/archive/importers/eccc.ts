@@ -9,7 +9,7 @@ import type { SourceFile } from '../table/sourceFile';
 import type { Tally } from '../Tally';
 import { canadianPlace } from './canadianPlace';
 import { latitude, lengthKmFrom, level, longitude, pointAt, pointOrNull, widthMFrom } from './measures';
-import { PLAIN_REPORT, type Report } from './report';
+import { atLeastOne, PLAIN_REPORT, type Report } from './report';
 import { dayMs, hasRealDate, NOON_MS, parseDayMs } from './times';
 
 const UNKNOWN = '-999';
@@ -75,5 +75,5 @@ const schema = v.pipe(columns, v.transform(toReport), hasRealDate());
 
 /** Environment and Climate Change Canada's national tornado database, 1980 to 2009. */
 export function readEccc(file: SourceFile, tally: Tally): Report[] {
-  return readTable(file, schema, tally);
+  return atLeastOne(readTable(file, schema, tally), file);
 }

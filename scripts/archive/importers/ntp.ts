@@ -9,7 +9,7 @@ import type { SourceFile } from '../table/sourceFile';
 import type { Tally } from '../Tally';
 import { canadianPlace } from './canadianPlace';
 import { latitude, lengthKmFrom, level, longitude, pointAt, widthMFrom } from './measures';
-import { PLAIN_REPORT, type Report } from './report';
+import { atLeastOne, PLAIN_REPORT, type Report } from './report';
 import { dayMs, hasRealDate, NOON_MS } from './times';
 
 /** The other types, downbursts among them, may carry an EF rating too. */
@@ -96,5 +96,8 @@ export function readNtp(file: SourceFile, tally: Tally): Report[] {
     v.transform(row => toReport(row, tally)),
     hasRealDate(),
   );
-  return readTable(file, schema, tally, cells => NTP_TORNADO_TYPES.includes(cells['Event Type'] ?? ''));
+  return atLeastOne(
+    readTable(file, schema, tally, cells => NTP_TORNADO_TYPES.includes(cells['Event Type'] ?? '')),
+    file,
+  );
 }

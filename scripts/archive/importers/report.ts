@@ -1,4 +1,5 @@
 import type { TornadoEvent } from '../../../src/utils/tornadoes/tornado';
+import type { SourceFile } from '../table/sourceFile';
 
 /** Where the agency says that the touchdown was. */
 export interface Site {
@@ -39,3 +40,9 @@ export const PLAIN_REPORT = {
   shapeSource: null,
   narrative: null,
 } satisfies Partial<Report>;
+
+/** A catalogue with no tornado would pass for a country that had none. */
+export function atLeastOne(reports: Report[], file: SourceFile): Report[] {
+  if (reports.length === 0) throw new Error(`${file.name}: it holds no tornado`);
+  return reports;
+}

@@ -6,7 +6,7 @@ import { readTable } from '../table/readTable';
 import type { SourceFile } from '../table/sourceFile';
 import type { Tally } from '../Tally';
 import { latitude, lengthKmFrom, level, longitude, pointAt, pointOrNull, widthMFrom } from './measures';
-import { PLAIN_REPORT, type Report } from './report';
+import { atLeastOne, PLAIN_REPORT, type Report } from './report';
 import { credibleEndMs, dayMs, hasRealDate, parseDayMs } from './times';
 import { countyCode, US_STATES } from './usAtlas';
 
@@ -90,5 +90,8 @@ const schema = v.pipe(columns, v.transform(toReport), hasRealDate());
 
 /** The Storm Prediction Center's record of U.S. tornadoes, one row to a tornado. */
 export function readSpc(file: SourceFile, tally: Tally): Report[] {
-  return readTable(file, schema, tally, ({ sg = '' }) => !REPEAT_CODES.includes(sg));
+  return atLeastOne(
+    readTable(file, schema, tally, ({ sg = '' }) => !REPEAT_CODES.includes(sg)),
+    file,
+  );
 }

@@ -1,16 +1,11 @@
-import { readFileSync } from 'node:fs';
 import { feature } from 'topojson-client';
-import type { GeometryCollection, Topology } from 'topojson-specification';
 import type { Polygon } from '../../../src/utils/geo/point';
 import { REGION_NAMES } from '../../../src/utils/places/regions';
+import { readCensus } from '../../map/atlases';
 
-type Layer = 'states' | 'counties';
+const atlas = readCensus();
 
-const atlas = JSON.parse(readFileSync(require.resolve('us-atlas/counties-10m.json'), 'utf8')) as Topology<
-  Record<Layer, GeometryCollection<{ name: string }>>
->;
-
-function readLayer(layer: Layer): { fips: number; name: string; area: Polygon[] }[] {
+function readLayer(layer: 'states' | 'counties'): { fips: number; name?: string; area: Polygon[] }[] {
   return feature(atlas, atlas.objects[layer]).features.map(({ id, properties, geometry }) => {
     const { type, coordinates } = geometry as GeoJSON.Polygon | GeoJSON.MultiPolygon;
     const area = (type === 'Polygon' ? [coordinates] : coordinates) as Polygon[];
@@ -24,7 +19,7 @@ const states = readLayer('states');
 export const US_STATES = new Map(
   Object.entries(REGION_NAMES.US).map(([code, name]) => [
     code,
-    states.find(state => state.name.replace('United States ', '') === name),
+    states.find(state => state.name?.replace('United States ', '') === name),
   ]),
 );
 

@@ -7,7 +7,6 @@ import { amount, count, orUnknown } from '../table/cells';
 
 const text = v.pipe(v.string(), v.nonEmpty());
 const day = v.pipe(v.string(), v.isoDate());
-const instant = v.pipe(v.string(), instantSchema);
 const path = v.array(v.tuple([v.number(), v.number()]));
 
 function words<Word>(word: v.GenericSchema<unknown, Word>): v.GenericSchema<string, Word[]> {
@@ -26,8 +25,8 @@ export const tornadoRow = v.object({
   near: text,
   country: v.picklist(COUNTRIES),
   zone: text,
-  start: instant,
-  end: orUnknown(instant),
+  start: instantSchema,
+  end: orUnknown(instantSchema),
   rating,
   startLat: latitude,
   startLon: longitude,
@@ -56,8 +55,8 @@ export const shapeRow = v.object({
 export const outbreakRow = v.object({
   id: text,
   name: text,
-  from: instant,
-  to: instant,
+  from: instantSchema,
+  to: instantSchema,
   regions: words(v.string()),
   firstDay: day,
   lastDay: day,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { HOUR_MS, MINUTE_MS } from '../../../src/utils/time/durations';
 
-type Cell<T> = v.GenericSchema<string, T>;
+type Cell<T> = v.GenericSchema<unknown, T>;
 
 const NUMERAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
@@ -24,7 +24,7 @@ export const clockMs: Cell<number> = v.pipe(
 export function orUnknown<T>(cell: Cell<T>, ...codes: string[]): Cell<T | null> {
   return v.pipe(
     v.string(),
-    v.transform(text => (text === '' || codes.includes(text) ? null : text)),
+    v.transform((text): unknown => (text === '' || codes.includes(text) ? null : text)),
     v.nullable(cell),
   );
 }

@@ -6,6 +6,7 @@ import { Tally } from './Tally';
 const CODE = [
   'scripts/archive',
   'scripts/cities',
+  'scripts/map/atlases.ts',
   ...['geo', 'places', 'time', 'tornadoes', 'units'].map(subject => `src/utils/${subject}`),
 ];
 

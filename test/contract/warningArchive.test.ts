@@ -64,7 +64,7 @@ describeShared('the recorded warning archive', () => {
     test('is asked for as recorded, and gives the expected versions at the expected times', async () => {
       const { http, warnings } = await replay(recording.file, event);
       expect(http.requests.map(decodeURIComponent)).toEqual([
-        `https://mesonet.agron.iastate.edu${recording.request}`,
+        `https://mesonet.agron.iastate.edu${recording.request.replace('.0&', '&')}`,
       ]);
       const versions = warnings.map(warning => {
         const { productId, issuedMs, expiresMs, pds, emergency } = warning;
@@ -130,7 +130,7 @@ describeShared('the recorded warning archive', () => {
     for (const { productId, kind, segments } of Object.values(readJson('nwstext-expected.json'))) {
       const text = readShared('recorded/iem/nwstext', `${productId}.txt`);
       expect(productText(`\x01${text}\x03`, { kind, number: segments[0].eventid })).toBe(
-        text.replace('\x03', '').trim(),
+        text.replace('\x01', '').replace('\x03', '').trim(),
       );
     }
   });

@@ -32,9 +32,12 @@ const SHOWCASES: Record<string, Warning[]> = {
   ],
 };
 
-export const STAND_IN_TEXT =
-  'STAND-IN TEXT\n\nThis is not what the forecaster wrote. The times and the corners of this warning are real, ' +
-  'but its updates and its text are not on this machine.';
+export const STAND_IN_TEXT = [
+  'WFUS00 DEMO 000000',
+  'STAND-IN TEXT',
+  'This is not what the forecaster wrote. The times and corners of this warning are real, but its updates and its text are not on this machine.',
+  '$$',
+].join('\n\n');
 
 function toFeature([wfo, eventid, from, until, corners, tag]: Warning, day: string): WarningFeature {
   const properties = {

@@ -2,6 +2,7 @@ import { roundPoint, toPoint } from '../../../src/utils/geo/point';
 import { simplifyLine } from '../../../src/utils/geo/simplifyLine';
 import { RATING_LEVELS, ratingLevel, type RatingLevel } from '../../../src/utils/tornadoes/rating';
 import type { FootprintBand } from '../../../src/utils/tornadoes/tornado';
+import type { SourceFile } from '../table/sourceFile';
 import { centerline } from './centerline';
 import { matchLines } from './matchLines';
 import { matchOutlines } from './matchOutlines';
@@ -10,7 +11,7 @@ import { parseSurveys } from './parseSurveys';
 import { endsOf } from './pathMeasures';
 import { simplifyFootprint } from './simplifyFootprint';
 import { surveyedTrack, type SurveyedTrack } from './surveyedTrack';
-import type { Surveyable, SurveyFile, SurveyOutline } from './surveyShape';
+import type { Surveyable, SurveyOutline } from './surveyShape';
 
 const TRACK_TOLERANCE_M = 10;
 const FOOTPRINT_TOLERANCE_M = 8;
@@ -63,7 +64,7 @@ function trackFields({ path, isExtended }: SurveyedTrack, { end }: Surveyable): 
 /** Gives U.S. tornadoes their surveyed tracks and footprints, and counts the shapes left out, by reason. */
 export function attachSurveys<Tornado extends Surveyable>(
   events: Tornado[],
-  files: SurveyFile[],
+  files: SourceFile[],
 ): { events: Tornado[]; skipped: Record<string, number> } {
   const { lines, outlines, skipped } = parseSurveys(files);
   const findTornadoes = indexTornadoes(events.filter(event => event.country === 'US'));

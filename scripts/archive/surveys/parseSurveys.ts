@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 import { areaSchema } from '../../../src/api/providers/wireSchemas';
 import { RATING_LEVELS, type RatingLevel } from '../../../src/utils/tornadoes/rating';
+import type { SourceFile } from '../table/sourceFile';
 import { factsSchemaFor } from './surveyFacts';
 import { readSurveyPage } from './surveyPage';
-import type { SurveyFile, SurveyLine, SurveyOutline } from './surveyShape';
+import type { SurveyLine, SurveyOutline } from './surveyShape';
 
 const OTHER_STORMS = /^(TSTM|Tropical)/i;
 
@@ -48,7 +49,7 @@ function levelOf(label: string | null): RatingLevel | null {
   return RATING_LEVELS[Number(label?.match(/^E?F(\d)/)?.[1])] ?? null;
 }
 
-export function parseSurveys(files: SurveyFile[]): Surveys {
+export function parseSurveys(files: SourceFile[]): Surveys {
   const lines: SurveyLine[] = [];
   const outlines: SurveyOutline[] = [];
   const skipped = { 'not a tornado': 0, 'no shape': 0, 'no date': 0, repeated: 0 };

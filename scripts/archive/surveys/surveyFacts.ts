@@ -20,7 +20,7 @@ const toolkitFacts: FactsSchema = v.pipe(
     stormdate: v.nullable(v.number()),
     starttime: v.nullish(v.number()),
   }),
-  v.transform(({ objectid, efscale, stormdate, starttime }) => ({
+  v.transform(({ objectid, efscale, stormdate, starttime }): SurveyFacts => ({
     id: objectid,
     timeMs: starttime ?? stormdate,
     label: efscale,

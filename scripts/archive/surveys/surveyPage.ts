@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { SurveyFile } from './surveyShape';
+import type { SourceFile } from '../table/sourceFile';
 
 const jsonSchema = v.pipe(v.string(), v.parseJson());
 
@@ -10,7 +10,7 @@ const limitFlag = { exceededTransferLimit: v.optional(v.boolean(), false) };
 
 /** Reads a GeoJSON collection, or throws an error that names the file and the cause. */
 export function readSurveyPage<Feature>(
-  { name, text }: SurveyFile,
+  { name, text }: SourceFile,
   featureSchema: v.GenericSchema<unknown, Feature>,
 ): { features: Feature[]; hasMore: boolean } {
   function read<T>(schema: v.GenericSchema<unknown, T> | v.GenericSchema<string, T>, input: unknown): T {

@@ -2,12 +2,6 @@ import type { Polygon, Position } from '../../../src/utils/geo/point';
 import type { RatingLevel } from '../../../src/utils/tornadoes/rating';
 import type { ShapeSource, TornadoEvent } from '../../../src/utils/tornadoes/tornado';
 
-export interface SurveyFile {
-  /** Its path or address. */
-  name: string;
-  text: string;
-}
-
 export interface SurveyLine {
   /** The survey service's `objectid`. Null in a file from elsewhere. */
   id: number | null;

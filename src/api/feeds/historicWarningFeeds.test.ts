@@ -166,7 +166,7 @@ describe('a warning’s text', () => {
       status: 200,
       body: product(27, 'Not this.') + product(28, 'Take cover.'),
     });
-    expect(value).toMatch(/^WFUS54 KOUN\n.*0028.*\n\nTake cover\.$/);
+    expect(value).toMatch(/^WFUS54 KOUN 062120\n.*0028.*\n\nTake cover\.\n\n\$\$$/);
   });
 
   test.each([
@@ -180,7 +180,7 @@ describe('a warning’s text', () => {
   test.each([
     { status: 503, body: '"Service Unavailable"' },
     { status: 200, body: '<!DOCTYPE html><title>Sign in to Wi-Fi</title>' },
-    { status: 200, body: '' },
+    { status: 200, body: 'WFUS54 KOUN 062120 Take co' },
   ])('is not given up for lost after a reply of $status $body', async result => {
     expect((await textFrom(result)).status).toBe('failed');
   });

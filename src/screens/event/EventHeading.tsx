@@ -9,6 +9,7 @@ import { Row } from '../shared/components/Row';
 import { Tag } from '../shared/components/Tag';
 import { Text } from '../shared/components/Text';
 import { useWording } from '../shared/hooks/useWording';
+import { spacing } from '../shared/theme/theme';
 import { dateAndTime } from './eventWords';
 
 export function EventHeading({ event }: { event: TornadoRecord }): ReactNode {

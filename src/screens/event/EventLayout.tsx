@@ -1,11 +1,12 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ExpandingSheet } from '../shared/components/ExpandingSheet';
 import { Fill } from '../shared/components/Fill';
 import { size, spacing } from '../shared/theme/theme';
 
-const MAP_SHARE = 0.4;
+/** On a small phone the map takes more than its share, or its buttons and legend would cover it. */
+const MAP_HEIGHT = { share: 0.39, min: 280, maxShare: 0.5 };
 
 interface Props {
   map: ReactNode;
@@ -15,9 +16,12 @@ interface Props {
 /** A map above a sheet that can be pulled up to just below the map's buttons. */
 export function EventLayout({ map, heading, children }: PropsWithChildren<Props>): ReactNode {
   const buttonsHeight = useSafeAreaInsets().top + size.touchTarget + spacing.lg;
-  const [height, setHeight] = useState(useSafeAreaFrame().height);
+  // The window is only a first guess, so that the record need not wait for a layout.
+  const [height, setHeight] = useState(useWindowDimensions().height);
   const [isExpanded, setIsExpanded] = useState(false);
-  const mapHeight = Math.round(height * MAP_SHARE);
+  const mapHeight = Math.round(
+    Math.min(Math.max(height * MAP_HEIGHT.share, MAP_HEIGHT.min), height * MAP_HEIGHT.maxShare),
+  );
   return (
     <Fill onLayout={({ nativeEvent: { layout } }) => setHeight(layout.height || height)}>
       <View style={{ height: mapHeight }}>{map}</View>

@@ -5,23 +5,20 @@ import type { Place } from '../../utils/places/place';
 import type { TornadoEvent } from '../../utils/tornadoes/tornado';
 import { BackButton } from '../shared/components/BackButton';
 import { Fill } from '../shared/components/Fill';
-import { IconButton } from '../shared/components/IconButton';
 import { Row } from '../shared/components/Row';
 import { useWording } from '../shared/hooks/useWording';
 import { MapStyleButton } from '../shared/map/MapStyleButton';
 import { MapView } from '../shared/map/MapView';
-import { useServices } from '../shared/services';
 import { radius, size, spacing, useTheme } from '../shared/theme/theme';
 import { eventScene } from './eventScene';
-import { shareContent } from './eventWords';
 import { FootprintLegend } from './FootprintLegend';
+import { ShareButton } from './ShareButton';
 
 /** The upper part of Event Detail: the map, with the screen's buttons and the legend over it. */
 export function EventMap({ event, place }: { event: TornadoEvent; place?: Place }): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const { scheme } = useTheme();
-  const { share } = useServices();
   const barTop = useSafeAreaInsets().top + spacing.sm;
   const [legendHeight, setLegendHeight] = useState(0);
   const scene = useMemo(() => eventScene(wording, event, scheme, place), [wording, event, scheme, place]);
@@ -38,11 +35,7 @@ export function EventMap({ event, place }: { event: TornadoEvent; place?: Place 
         <BackButton />
         <Row>
           <MapStyleButton />
-          <IconButton
-            icon="export-variant"
-            label={t('event:share')}
-            onPress={() => void share.share(shareContent(wording, event))}
-          />
+          <ShareButton event={event} />
         </Row>
       </Row>
       <View style={styles.overlay} onLayout={({ nativeEvent }) => setLegendHeight(nativeEvent.layout.height)}>

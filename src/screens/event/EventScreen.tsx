@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { StackProps } from '../navigation/routes';
+import { Divider } from '../shared/components/Divider';
 import { Loading } from '../shared/components/Loading';
 import { Notice } from '../shared/components/Notice';
 import { usePlaceAt } from '../shared/hooks/usePlaceAt';
@@ -37,6 +38,7 @@ export function EventScreen({ route }: StackProps<'Event'>): ReactNode {
         <OfficialAccount eventId={event.id} />
         <WarningSections event={event} />
       </ScrollView>
+      <Divider />
       <ReplayButtons link={route.params} />
     </EventLayout>
   );

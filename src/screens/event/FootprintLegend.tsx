@@ -5,7 +5,7 @@ import { Row } from '../shared/components/Row';
 import { Text } from '../shared/components/Text';
 import { useWording } from '../shared/hooks/useWording';
 import { radius, readableColumn, spacing, themedStyles } from '../shared/theme/theme';
-import { bandRating } from './eventScene';
+import { bandRating } from './eventWords';
 
 function captionOf({ footprintGeo, shapeSource }: TornadoEvent): 'unofficial' | 'outline' | 'surveyed' {
   if (shapeSource === 'unofficialSurvey') return 'unofficial';

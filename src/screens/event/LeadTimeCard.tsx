@@ -23,7 +23,7 @@ export function LeadTimeCard({ event, passage, warnings }: Props): ReactNode {
   return (
     <View testID="lead-time" style={styles.card}>
       <View>
-        <Text variant="title">{t(`event:lead.headline.${lead.status}`, { count: lead.minutes })}</Text>
+        <Text variant="title">{t(`event:lead.headline.${lead.status}`, { minutes: lead.minutes })}</Text>
         <Text variant="footnote" color="textSecondary">
           {t('event:lead.atTouchdown')}
         </Text>

@@ -18,9 +18,9 @@ export function OfficialAccount({ eventId }: { eventId: string }): ReactNode {
   const { t } = useWording();
   const { archive } = useServices();
   const [isOpen, setIsOpen] = useState(false);
-  const download = useDownload(eventId);
-  const narrative =
-    useLoaded(useCallback(() => archive.narrative(eventId), [archive, eventId])) ?? download?.narrative;
+  const archived = useLoaded(useCallback(() => archive.narrative(eventId), [archive, eventId]));
+  const download = useDownload(archived === null ? eventId : undefined);
+  const narrative = archived ?? download?.narrative;
   if (!narrative) return null;
 
   const isLong = narrative.length > SHORT_CHARS;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TornadoRecord } from '../../utils/tornadoes/tornado';
 import { Text } from '../shared/components/Text';
@@ -6,10 +6,17 @@ import { useWording } from '../shared/hooks/useWording';
 import { spacing, tokens } from '../shared/theme/theme';
 import { eventStats } from './eventStats';
 
+/** Below this width, three full-size figures run into each other. */
+const ROOMY_WIDTH = 330;
+
 export function StatGrid({ event }: { event: TornadoRecord }): ReactNode {
   const wording = useWording();
+  const [isTight, setIsTight] = useState(false);
   return (
-    <View style={styles.grid}>
+    <View
+      style={styles.grid}
+      onLayout={({ nativeEvent }) => setIsTight((nativeEvent.layout.width || ROOMY_WIDTH) < ROOMY_WIDTH)}
+    >
       {eventStats(wording, event).map(({ label, figure }) => (
         <View key={label} accessible style={styles.cell}>
           <Text variant="footnote" color="textSecondary">
@@ -20,7 +27,7 @@ export function StatGrid({ event }: { event: TornadoRecord }): ReactNode {
               {wording.t('common:unknown')}
             </Text>
           ) : (
-            <Text variant="stat">
+            <Text variant="stat" style={isTight && styles.tight}>
               {figure.value}
               {figure.unit && <Text variant="footnote" color="textSecondary">{` ${figure.unit}`}</Text>}
             </Text>
@@ -34,5 +41,6 @@ export function StatGrid({ event }: { event: TornadoRecord }): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   cell: { width: '33.3%' },
+  tight: { fontSize: 21 },
   unknown: { lineHeight: tokens.type.stat.lineHeight },
 });

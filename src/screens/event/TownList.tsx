@@ -56,7 +56,9 @@ export function TownList({ eventId, passage, warnings }: Props): ReactNode {
                 }
               >
                 <Row gap="xs">
-                  <Text variant="label">{t(`event:lead.town.${lead.status}`, { count: lead.minutes })}</Text>
+                  <Text variant="label">
+                    {t(`event:lead.town.${lead.status}`, { minutes: lead.minutes })}
+                  </Text>
                   <Icon name="chevron-right" size={20} />
                 </Row>
               </ListRow>

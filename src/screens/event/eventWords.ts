@@ -3,6 +3,7 @@ import type { Point } from '../../utils/geo/point';
 import { appLink } from '../../utils/glance/appLink';
 import { joinFacts, type Wording } from '../../utils/i18n/wording';
 import { recordedGroundTimeMs } from '../../utils/replay/groundTime';
+import type { Rating, RatingLevel } from '../../utils/tornadoes/rating';
 import type { TornadoRecord } from '../../utils/tornadoes/tornado';
 import { tornadoTitle } from '../../utils/tornadoes/tornadoTitle';
 
@@ -49,4 +50,9 @@ export function shareContent({ t, format }: Wording, record: TornadoRecord): Par
     message: t('event:shareMessage', { title, rating: record.rating, date }),
     url: appLink(['event', record.id]),
   };
+}
+
+/** A band's rating, on the scale that its tornado was rated on. */
+export function bandRating({ rating }: TornadoRecord, level: RatingLevel | null): Rating {
+  return level === null ? 'EFU' : `${rating.startsWith('F') ? 'F' : 'EF'}${level}`;
 }

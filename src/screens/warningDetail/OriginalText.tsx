@@ -12,6 +12,18 @@ import { useDownloadFirst } from '../shared/downloads/useDownloadFirst';
 import { useWording } from '../shared/hooks/useWording';
 import { spacing } from '../shared/theme/theme';
 
+function Product({ text }: { text: string }): ReactNode {
+  const [routingCodes, ...paragraphs] = reflow(text);
+  return (
+    <Card testID="warning-text" style={styles.product}>
+      <Text variant="caption" color="textTertiary" selectable>
+        {routingCodes}
+      </Text>
+      <Text selectable>{paragraphs.join('\n\n')}</Text>
+    </Card>
+  );
+}
+
 export function OriginalText({
   warning,
   timeZone,
@@ -34,11 +46,7 @@ export function OriginalText({
           text === null ? (
             <Notice icon="archive-off-outline" detail={t('warnings:detail.textNotOnRecord')} />
           ) : (
-            <Card>
-              <Text testID="warning-text" selectable>
-                {reflow(text).join('\n\n')}
-              </Text>
-            </Card>
+            <Product text={text} />
           )
         }
       </ReadingView>
@@ -49,4 +57,4 @@ export function OriginalText({
   );
 }
 
-const styles = StyleSheet.create({ credit: { paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({ product: { gap: spacing.md }, credit: { paddingHorizontal: spacing.xs } });

@@ -2,13 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Alert } from '../../utils/alerts/alert';
 import { isWarning } from '../../utils/alerts/alertKind';
-import { gapText, instructionOf } from '../../utils/alerts/alertWording';
+import { instructionOf } from '../../utils/alerts/alertWording';
 import { reflow } from '../../utils/alerts/reflow';
 import { distanceToAreaKm } from '../../utils/geo/area';
+import { gapDistance } from '../../utils/i18n/gapDistance';
 import type { Place } from '../../utils/places/place';
 import { AgencyCredit } from '../shared/alerts/AgencyCredit';
 import { AlertCountdown } from '../shared/alerts/AlertCountdown';
 import { AlertTitle } from '../shared/alerts/AlertTitle';
+import { StormMapLink } from '../shared/alerts/StormMapLink';
 import { WarningOverview } from '../shared/alerts/WarningOverview';
 import { Card } from '../shared/components/Card';
 import { Notice } from '../shared/components/Notice';
@@ -37,7 +39,10 @@ export function AlertBody({ alert, place, isOwn }: Props): ReactNode {
       {gapKm > 0 && (
         <Notice
           icon="map-marker-distance"
-          title={t('alerts:detail.elsewhere', { distance: gapText(wording, gapKm), place: place.name })}
+          title={t('alerts:detail.elsewhere', {
+            distance: gapDistance(wording, gapKm).text,
+            place: place.name,
+          })}
         />
       )}
       {isActive && isWarning(alert) ? (
@@ -51,7 +56,12 @@ export function AlertBody({ alert, place, isOwn }: Props): ReactNode {
         </Card>
       )}
       <TextSection title={t('alerts:detail.instruction')} lead={advice} paragraphs={moreAdvice} />
-      {isActive && alert.polygon && <AlertMap alert={alert} polygon={alert.polygon} place={place} />}
+      {isActive && alert.polygon && (
+        <>
+          <AlertMap alert={alert} polygon={alert.polygon} place={place} />
+          <StormMapLink />
+        </>
+      )}
       <TextSection
         title={t('alerts:detail.description')}
         lead={alert.headline}

@@ -6,7 +6,7 @@ import type { LiveAlerts } from '../shared/alerts/useAlerts';
 import { useLastExpiry } from '../shared/alerts/useLastExpiry';
 import { useStormWarnings } from '../shared/alerts/useStormWarnings';
 
-export interface FollowedAlert {
+interface FollowedAlert {
   alert: Alert;
   /** What has become of the version that was asked for. */
   change: 'updated' | 'expired' | 'withdrawn' | null;

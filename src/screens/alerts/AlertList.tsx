@@ -2,13 +2,16 @@ import { FlashList } from '@shopify/flash-list';
 import { useTransition, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { placeLabel, type Place } from '../../utils/places/place';
+import { AgencyCredit } from '../shared/alerts/AgencyCredit';
 import { AlertCheckNotice } from '../shared/alerts/AlertCheckNotice';
+import { StormMapLink } from '../shared/alerts/StormMapLink';
 import type { LiveAlerts } from '../shared/alerts/useAlerts';
+import { SafetyNotice } from '../shared/components/SafetyNotice';
 import { SectionLabel } from '../shared/components/SectionLabel';
 import { PlaceNotice } from '../shared/places/PlaceNotice';
 import { readableColumn, spacing, useTheme } from '../shared/theme/theme';
 import { AlertCard } from './AlertCard';
-import { AlertsFooter } from './AlertsFooter';
+import { CheckedLine } from './CheckedLine';
 import { NearbyWarnings } from './NearbyWarnings';
 import { NoAlerts } from './NoAlerts';
 
@@ -38,17 +41,24 @@ export function AlertList({ place, live }: { place: Place; live: LiveAlerts }): 
       )}
       ListHeaderComponent={
         <View style={styles.header}>
+          <CheckedLine live={live} timeZone={timeZone} />
           <PlaceNotice />
           <AlertCheckNotice alerts={live} timeZone={timeZone} />
           {nearbyLeads && nearby}
           {nearbyLeads && live.alerts.length > 0 && <SectionLabel title={placeLabel(place)} />}
         </View>
       }
-      ListEmptyComponent={<NoAlerts summary={live} />}
+      ListEmptyComponent={
+        <View style={styles.empty}>
+          <NoAlerts summary={live} />
+        </View>
+      }
       ListFooterComponent={
         <View style={[styles.row, styles.footer]}>
           {!nearbyLeads && nearby}
-          <AlertsFooter country={place.country} />
+          <StormMapLink />
+          <SafetyNotice />
+          <AgencyCredit agency={place.country} />
         </View>
       }
     />
@@ -60,5 +70,6 @@ const column = { ...readableColumn, gap: spacing.cardGap, paddingHorizontal: spa
 const styles = StyleSheet.create({
   header: column,
   row: { ...column, paddingTop: spacing.cardGap },
+  empty: { minHeight: 260 },
   footer: { paddingBottom: spacing.lg },
 });

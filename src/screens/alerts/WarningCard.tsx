@@ -40,7 +40,7 @@ export function WarningCard({ alert, timeZone, onPress }: Props): ReactNode {
           <Text variant="bodyStrong" color="accent">
             {t('alerts:readWarning')}
           </Text>
-          <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.sender}>
+          <Text variant="footnote" color="textSecondary" numberOfLines={2} style={styles.sender}>
             {alert.sender ?? t(`alerts:agency.${alert.source}`)}
           </Text>
           <Icon name="chevron-right" size={20} />

@@ -2,9 +2,9 @@ import { distanceToAreaKm } from '../geo/area';
 import type { Point } from '../geo/point';
 import { failureOf, type SourceFailure } from '../time/reading';
 import { activeAlerts } from './activeAlerts';
-import type { Alert, AlertMessage } from './alert';
+import { isInForce, type Alert, type AlertMessage } from './alert';
 import { isTornadoWarning, isTornadoWatch } from './alertKind';
-import { messagesOf, NEARBY_KM, type AlertReadings } from './alertReadings';
+import { messagesOf, NEARBY_KM, type AlertReading, type AlertReadings } from './alertReadings';
 
 export interface NearbyWarning {
   alert: Alert;
@@ -47,6 +47,11 @@ function threatOf(alerts: Alert[], [nearest]: NearbyWarning[]): TornadoThreat | 
   return watch ? { kind: 'watch', alert: watch } : null;
 }
 
+/** A list that has emptied since it was asked for does not count: a successor may be out. */
+function listsNone(own: AlertReading): boolean {
+  return own.status === 'fresh' && !own.value.some(message => isInForce(message, own.fetchedAtMs));
+}
+
 export function summarizeAlerts(
   readings: AlertReadings,
   place: Point & { id: string },
@@ -67,7 +72,7 @@ export function summarizeAlerts(
     alerts,
     nearby,
     threat: threatOf(alerts, nearby),
-    isAllClear: readings.own.status === 'fresh' && alerts.length === 0,
+    isAllClear: listsNone(readings.own) && alerts.length === 0,
     failure: failureOf(readings.own),
     nearbyFailure: failureOf(readings.nearby),
   };

@@ -1,4 +1,5 @@
 import { dayAndTime } from '../i18n/dayAndTime';
+import { gapDistance } from '../i18n/gapDistance';
 import type { Wording } from '../i18n/wording';
 import { MINUTE_MS } from '../time/durations';
 import type { Alert } from './alert';
@@ -8,12 +9,7 @@ import { reflow } from './reflow';
 
 export function nearbyTitle(wording: Wording, { distanceKm }: NearbyWarning): string {
   if (distanceKm === null) return wording.t('alerts:nearby.titleUnplaced');
-  return wording.t('alerts:nearby.title', { distance: gapText(wording, distanceKm) });
-}
-
-/** A short gap keeps a decimal, and is never rounded to nothing. */
-export function gapText({ format }: Wording, distanceKm: number): string {
-  return format.distance(Math.max(distanceKm, 0.1), distanceKm < 2 ? 1 : 0).text;
+  return wording.t('alerts:nearby.title', { distance: gapDistance(wording, distanceKm).text });
 }
 
 export function threatTitle(wording: Wording, threat: TornadoThreat): string {
@@ -26,26 +22,24 @@ export function untilText(wording: Wording, { expiresMs }: Alert, nowMs: number,
   return wording.t('alerts:until', { time: dayAndTime(wording, expiresMs, nowMs, timeZone) });
 }
 
-/** Null once the alert has begun. */
-export function startsText(
-  wording: Wording,
-  { onsetMs }: Alert,
-  nowMs: number,
-  timeZone: string,
-): string | null {
-  if (onsetMs === null || onsetMs < nowMs + MINUTE_MS) return null;
-  return wording.t('alerts:starts', { time: dayAndTime(wording, onsetMs, nowMs, timeZone) });
+interface AlertTimes {
+  issued: string | null;
+  /** Null once the alert has begun. */
+  starts: string | null;
+  until: string;
 }
 
-export function issuedText(
-  wording: Wording,
-  { issuedMs }: Alert,
-  nowMs: number,
-  timeZone: string,
-): string | null {
-  return issuedMs === null
-    ? null
-    : wording.t('alerts:issued', { time: dayAndTime(wording, issuedMs, nowMs, timeZone) });
+export function alertTimes(wording: Wording, alert: Alert, nowMs: number, timeZone: string): AlertTimes {
+  const phrase = (key: 'issued' | 'starts', timeMs: number | null): string | null =>
+    timeMs === null
+      ? null
+      : wording.t(`alerts:${key}`, { time: dayAndTime(wording, timeMs, nowMs, timeZone) });
+  const hasBegun = (alert.onsetMs ?? 0) < nowMs + MINUTE_MS;
+  return {
+    issued: phrase('issued', alert.issuedMs),
+    starts: hasBegun ? null : phrase('starts', alert.onsetMs),
+    until: untilText(wording, alert, nowMs, timeZone),
+  };
 }
 
 /** The agency's safety advice. Canada's is somewhere in its text, and a tornado warning cannot go without. */

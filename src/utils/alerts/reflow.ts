@@ -1,13 +1,14 @@
 /** Agencies wrap their text at 66 to 69 columns, less any indent. */
 const WRAP_COLUMNS = { min: 56, max: 80 };
 
-const LIST_ITEM = /^([*-] |[A-Z][A-Z ]+\.\.\.\S)/;
+const LIST_ITEM = /^([*-] |\.?[A-Z][A-Z ]+\.\.\.\S)/;
 const TABLE_ROW = /\S {3,}\S/;
 
 /** A line was wrapped, not ended, if the next word would not have fitted on it. */
 function runsOn(line: string, next: string): boolean {
   if (LIST_ITEM.test(next) || TABLE_ROW.test(line) || line.length > WRAP_COLUMNS.max) return false;
-  return `${line} ${next.split(' ', 1).join()}`.length > WRAP_COLUMNS.min || /^[a-z]/.test(next);
+  if (/^[a-z]/.test(next)) return true;
+  return !line.endsWith('...') && `${line} ${next.replace(/ .*/, '')}`.length > WRAP_COLUMNS.min;
 }
 
 function unwrap(paragraph: string): string {

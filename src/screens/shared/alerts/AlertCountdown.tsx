@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Alert } from '../../../utils/alerts/alert';
-import { startsText, untilText } from '../../../utils/alerts/alertWording';
+import { alertTimes } from '../../../utils/alerts/alertWording';
 import { MINUTE_MS } from '../../../utils/time/durations';
 import { Meter } from '../components/Meter';
 import { Row } from '../components/Row';
@@ -17,7 +17,7 @@ export function AlertCountdown({ alert, timeZone }: { alert: Alert; timeZone: st
   const wording = useWording();
   const colors = alertColors(alert, useTheme().scheme);
   const countdown = useCountdown(alert);
-  const moment = [wording, alert, useNow(MINUTE_MS), timeZone] as const;
+  const { starts, until } = alertTimes(wording, alert, useNow(MINUTE_MS), timeZone);
   return (
     <View style={styles.block}>
       <Row spread wrap gap="xs">
@@ -27,7 +27,7 @@ export function AlertCountdown({ alert, timeZone }: { alert: Alert; timeZone: st
           </Text>
         )}
         <Text variant="footnote" color="textSecondary">
-          {startsText(...moment) ?? untilText(...moment)}
+          {starts ?? until}
         </Text>
       </Row>
       {countdown && <Meter fraction={countdown.fraction} color={colors.fill} />}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TornadoThreat } from '../../../utils/alerts/alertSummary';
@@ -13,6 +12,7 @@ import { useNow } from '../hooks/useClockSelector';
 import { useWording } from '../hooks/useWording';
 import { radius, size, spacing, useTheme } from '../theme/theme';
 import { alertColors } from './alertColors';
+import { useOpenAlert } from './useOpenAlert';
 
 const ICONS: Record<TornadoThreat['kind'], IconName> = {
   warning: 'weather-tornado',
@@ -22,14 +22,14 @@ const ICONS: Record<TornadoThreat['kind'], IconName> = {
 
 export function ThreatBanner({ threat, timeZone }: { threat: TornadoThreat; timeZone: string }): ReactNode {
   const wording = useWording();
-  const navigation = useNavigation();
+  const openAlert = useOpenAlert();
   const nowMs = useNow(MINUTE_MS);
   const { alert } = threat;
   const { fill, ink } = alertColors(alert, useTheme().scheme);
   return (
     <Touchable
       testID="alert-banner"
-      onPress={() => navigation.navigate('AlertDetail', { id: alert.id })}
+      onPress={() => openAlert(alert)}
       style={[styles.banner, { backgroundColor: fill }]}
     >
       <Icon name={ICONS[threat.kind]} color={ink} />

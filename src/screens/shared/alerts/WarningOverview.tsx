@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Alert } from '../../../utils/alerts/alert';
-import { issuedText, startsText, untilText } from '../../../utils/alerts/alertWording';
+import { alertTimes } from '../../../utils/alerts/alertWording';
 import { MINUTE_MS } from '../../../utils/time/durations';
 import { Meter } from '../components/Meter';
 import { Row } from '../components/Row';
@@ -20,8 +20,7 @@ export function WarningOverview({ alert, timeZone }: { alert: Alert; timeZone: s
   const { t } = wording;
   const { fill, ink, inset } = alertColors(alert, useTheme().scheme);
   const countdown = useCountdown(alert);
-  const moment = [wording, alert, useNow(MINUTE_MS), timeZone] as const;
-  const times = [startsText(...moment) ?? issuedText(...moment), untilText(...moment)];
+  const { issued, starts, until } = alertTimes(wording, alert, useNow(MINUTE_MS), timeZone);
   return (
     <View style={[styles.block, { backgroundColor: fill }]}>
       <AlertTitle alert={alert} isFilled />
@@ -55,7 +54,7 @@ export function WarningOverview({ alert, timeZone }: { alert: Alert; timeZone: s
             </View>
           )}
           <Text variant="footnote" color={ink} style={countdown && styles.times}>
-            {times.filter(Boolean).join('\n')}
+            {[starts ?? issued, until].filter(Boolean).join('\n')}
           </Text>
         </Row>
         {countdown && <Meter fraction={countdown.fraction} color={ink} trackColor={inset} />}

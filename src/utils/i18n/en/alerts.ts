@@ -2,14 +2,14 @@ export const alerts = {
   title: 'Alerts',
   noPlace: 'Choose a place to see the official alerts in force there.',
   empty: 'No active alerts for this place',
-  emptyDetail: 'Stormwake keeps checking while it is open.',
+  emptyDetail: 'Stormwake checks while it is open.',
   unknown: {
     title: 'A warning could be in force',
     detail:
       'Until alerts can be checked, rely on a weather radio, local stations and your phone’s emergency alerts.',
   },
-  checkedAt: 'checked at {{time}}',
-  active: '{{count}} active',
+  checkedAt: 'Checked at {{time}}',
+  active: '{{count}} active · checked at {{time}}',
   count_one: '{{count}} alert',
   count_other: '{{count}} alerts',
   none: 'No alerts',

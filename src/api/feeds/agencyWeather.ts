@@ -1,7 +1,6 @@
 import type { Point } from '../../utils/geo/point';
 import type { Country } from '../../utils/places/place';
 import { DAY_MS } from '../../utils/time/durations';
-import type { Reading } from '../../utils/time/reading';
 import { isRecent, type AgencyWeather, type WeatherSample } from '../../utils/weather/currentWeather';
 import { fetchEcccSites, fetchEcccWeather, type EcccSite } from '../providers/eccc/ecccWeather';
 import { nwsPoint } from '../providers/nws/nwsRequest';
@@ -12,8 +11,8 @@ import {
   fetchNwsStationIds,
   type NwsGridCell,
 } from '../providers/nws/nwsWeather';
-import { SourceError } from '../transport/SourceError';
 import type { Feed, FeedContext } from './feed';
+import { lastKnown } from './lastKnown';
 
 const STATIONS_TRIED = 3;
 
@@ -37,11 +36,6 @@ const sitesFeed: Feed<null, EcccSite[]> = {
   key: () => 'eccc-sites',
   load: (_all, { transport }) => fetchEcccSites(transport),
 };
-
-function lastKnown<Value>(reading: Reading<Value>): Value {
-  if (reading.status === 'failed') throw new SourceError(reading.failure);
-  return reading.value;
-}
 
 /** The nearest station with a recent temperature. All are asked at once, to spend one round trip. */
 async function observe(

@@ -83,3 +83,10 @@ test('drops the oldest entries beyond 3 MB, and nothing that is not cache', asyn
   await cache.clear();
   expect(await storage.keys()).toEqual(['places']);
 });
+
+test('keeps only the newest 400 entries, however small', async () => {
+  const { cache, storage } = setUp();
+  for (let hour = 0; hour < 405; hour++) await cache.set(`hour/${hour}`, { value: 1, fetchedAtMs: hour });
+  await cache.prune();
+  expect(await storage.keys()).toEqual(Array.from({ length: 400 }, (_, index) => `cache/hour/${index + 5}`));
+});

@@ -41,14 +41,21 @@ export function orNull<T>(schema: v.GenericSchema<unknown, T>): v.GenericSchema<
 /** Text that says something. */
 export const wordsSchema: v.GenericSchema<unknown, string> = v.pipe(v.string(), v.trim(), v.nonEmpty());
 
+export interface ReadList<T> {
+  items: T[];
+  unreadableCount: number;
+}
+
 /** Reads a list item by item, so that an odd one cannot hide the others. Throws if none can be read. */
 export function readEach<T>(
   schema: v.GenericSchema<unknown, T>,
   list: unknown[],
-): { items: T[]; unreadableCount: number } {
+  announcedCount = 0,
+): ReadList<T> {
   const items = list
     .map(item => v.safeParse(schema, item))
     .flatMap(read => (read.success ? [read.output] : []));
-  if (items.length === 0 && list.length > 0) throw new TypeError('No item of the list could be read');
-  return { items, unreadableCount: list.length - items.length };
+  const unreadableCount = Math.max(list.length, announcedCount) - items.length;
+  if (items.length === 0 && unreadableCount > 0) throw new TypeError('No item of the list could be read');
+  return { items, unreadableCount };
 }

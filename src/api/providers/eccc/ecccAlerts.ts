@@ -2,7 +2,6 @@ import { SEVERITIES, type AlertList, type AlertMessage } from '../../../utils/al
 import { boundsAround } from '../../../utils/geo/bounds';
 import type { Bounds, Point } from '../../../utils/geo/point';
 import type { Transport } from '../../transport/transport';
-import { readEach } from '../wireSchemas';
 import { ecccAlertSchema } from './ecccAlertSchema';
 import { ECCC_COLLECTIONS_URL, fetchFeatures } from './ecccCollection';
 
@@ -27,10 +26,7 @@ function joinParts(a: AlertMessage, b: AlertMessage): AlertMessage {
 
 async function fetchAlertsTouching(transport: Transport, box: Bounds): Promise<AlertList> {
   const filter = `bbox=${box.map(degrees => Number(degrees.toFixed(3))).join()}`;
-  const { items, unreadableCount } = readEach(
-    ecccAlertSchema,
-    await fetchFeatures(transport, ECCC_ALERTS_URL, filter),
-  );
+  const { items, unreadableCount } = await fetchFeatures(transport, ECCC_ALERTS_URL, filter, ecccAlertSchema);
   const byId = new Map<string, AlertMessage>();
   for (const { message } of items.filter(part => !part.hasEnded)) {
     const earlier = byId.get(message.id);

@@ -3,7 +3,6 @@ import type { Point } from '../../../utils/geo/point';
 import type { AgencyWeather } from '../../../utils/weather/currentWeather';
 import { SourceError } from '../../transport/SourceError';
 import type { Transport } from '../../transport/transport';
-import { readEach } from '../wireSchemas';
 import { ECCC_COLLECTIONS_URL, fetchFeatures } from './ecccCollection';
 import { cityPageSchema, siteSchema } from './ecccWeatherSchemas';
 
@@ -18,9 +17,14 @@ export interface EcccSite extends Point {
 }
 
 export async function fetchEcccSites(transport: Transport): Promise<EcccSite[]> {
-  const features = await fetchFeatures(transport, CITY_PAGES_URL, 'properties=identifier,name.en');
-  if (features.length === 0) throw new RangeError('The list of sites is empty');
-  return readEach(siteSchema, features).items;
+  const { items } = await fetchFeatures(
+    transport,
+    CITY_PAGES_URL,
+    'properties=identifier,name.en',
+    siteSchema,
+  );
+  if (items.length === 0) throw new RangeError('The list of sites is empty');
+  return items;
 }
 
 export async function fetchEcccWeather(

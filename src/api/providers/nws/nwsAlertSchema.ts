@@ -5,7 +5,7 @@ import { areaSchema, instantSchema, orNull, wordsSchema } from '../wireSchemas';
 /** A message, and what decides whether it is shown. */
 export interface NwsAlert {
   message: AlertMessage;
-  /** False for a test or an exercise. */
+  /** False for a test or an exercise. A status that cannot be read counts as actual. */
   isActual: boolean;
   /** It says that the alert is over, though it still bears the alert's name and severity. */
   isEnding: boolean;
@@ -23,7 +23,10 @@ const featureSchema = v.object({
   properties: v.object({
     id: words,
     event: wordsSchema,
-    status: v.fallback(keyword, 'actual'),
+    status: v.fallback(
+      v.pipe(keyword, v.picklist(['actual', 'exercise', 'system', 'test', 'draft'])),
+      'actual',
+    ),
     messageType: v.fallback(keyword, 'alert'),
     severity: v.fallback(v.pipe(keyword, v.picklist(SEVERITIES)), 'unknown'),
     senderName: words,

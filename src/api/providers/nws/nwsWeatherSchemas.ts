@@ -1,25 +1,27 @@
 import * as v from 'valibot';
+import { compassBearingDeg } from '../../../utils/geo/compass';
 import { fahrenheitToCelsius, KM_PER_MILE, KMH_PER_MS } from '../../../utils/units/units';
 import type { WeatherSample } from '../../../utils/weather/currentWeather';
 import { instantSchema, orNull, readEach, wordsSchema } from '../wireSchemas';
 import { nwsCondition } from './nwsCondition';
 
-type Conversions = Record<string, (value: number) => number>;
+type Conversions = Map<string, (value: number) => number>;
 
-const same = (value: number): number => value;
 const fromKmh = (kmh: number): number => kmh / KMH_PER_MS;
 
-const TO_CELSIUS: Conversions = { degC: same, degF: fahrenheitToCelsius };
-const TO_METRES_PER_SECOND: Conversions = {
-  'm_s-1': same,
-  'km_h-1': fromKmh,
-  'km/h': fromKmh,
-  mph: mph => fromKmh(mph * KM_PER_MILE),
-};
+const TO_CELSIUS: Conversions = new Map([
+  ['degC', celsius => celsius],
+  ['degF', fahrenheitToCelsius],
+]);
+const TO_METRES_PER_SECOND: Conversions = new Map([
+  ['km_h-1', fromKmh],
+  ['km/h', fromKmh],
+  ['mph', mph => fromKmh(mph * KM_PER_MILE)],
+]);
 
 /** Null for a unit that is not in the table: a guess could be far off. */
 function convert(value: number, unit: string, conversions: Conversions): number | null {
-  return conversions[unit]?.(value) ?? null;
+  return conversions.get(unit)?.(value) ?? null;
 }
 
 const quantity = (conversions: Conversions): v.GenericSchema<unknown, number | null> =>
@@ -60,6 +62,7 @@ const periodSchema = v.pipe(
     ),
     temperatureUnit: v.fallback(v.string(), 'F'),
     windSpeed: orNull(v.union([speedInWords, quantity(TO_METRES_PER_SECOND)])),
+    windDirection: orNull(v.pipe(v.string(), v.transform(compassBearingDeg))),
     relativeHumidity: plainValue,
     icon: words,
     shortForecast: words,
@@ -71,7 +74,7 @@ const periodSchema = v.pipe(
         ? convert(period.temperature, `deg${period.temperatureUnit}`, TO_CELSIUS)
         : (period.temperature?.celsius ?? null),
     windMs: period.windSpeed,
-    windFromDeg: null,
+    windFromDeg: period.windDirection,
     humidityPct: period.relativeHumidity,
     symbol: nwsCondition(period.icon, period.shortForecast),
   })),

@@ -10,7 +10,7 @@ export function needsConnection({ look, tiles }: PageInput, status: TileStatus):
   return essential.some(layer => layer && status[layer.address] === 'failed');
 }
 
-/** The credits of the tiles that the map shows or is still loading. */
+/** The credits of the tiles that the map shows. The page may do without terrain. */
 export function tileCredits(
   { look, tiles, hasTerrain, radar }: PageInput,
   status: TileStatus,
@@ -18,7 +18,7 @@ export function tileCredits(
   const layers = [
     look.style !== 'satellite' && tiles.streets,
     ...(look.style === 'standard' ? [] : tiles.imagery),
-    hasTerrain && tiles.terrain,
+    hasTerrain && status[tiles.terrain.address] === 'loaded' && tiles.terrain,
     radar && { ...radar, address: radar.frames[radar.shown] ?? '' },
   ];
   return layers.flatMap(layer => (layer && status[layer.address] !== 'failed' ? [layer.credit] : []));

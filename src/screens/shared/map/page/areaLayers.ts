@@ -43,7 +43,11 @@ export function areaLayers(source: string): Drawing['layers'] {
         source,
         filter: ['all', ofKind('area'), ['<', ['get', 'fillOpacity'], FAINT_FILL]],
         layout: { 'line-join': 'round' },
-        paint: { 'line-color': 'rgba(11,17,24,0.6)', 'line-width': ['+', ['get', 'width'], 1.5] },
+        paint: {
+          'line-color': '#0B1118',
+          'line-opacity': unlessHidden(0.6),
+          'line-width': ['+', ['get', 'width'], 1.5],
+        },
       },
       {
         id: `${source}-outlines`,

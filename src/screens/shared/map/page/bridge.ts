@@ -12,11 +12,11 @@ export function postToApp(message: PageMessage): void {
   else window.parent.postMessage(text, '*');
 }
 
-export function listenToApp(listener: (message: AppMessage) => void): void {
+export function listenToApp(signal: AbortSignal, listener: (message: AppMessage) => void): void {
   // Android dispatches on the document and iOS on the window. Capturing hears both.
   window.addEventListener(
     'message',
     ({ data }) => typeof data === 'string' && listener(JSON.parse(data) as AppMessage),
-    { capture: true },
+    { capture: true, signal },
   );
 }

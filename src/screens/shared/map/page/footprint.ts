@@ -1,30 +1,42 @@
 import type { LayerSpecification } from 'maplibre-gl';
 import { ratingColors } from '../../theme/ratingColors';
-import { createDrawing } from './drawing';
+import { createDrawing, type Drawing } from './drawing';
 import { areaFeature, geoJson } from './features';
-import type { Stage } from './stage';
+import type { PageState, Stage } from './stage';
+
+/** At full strength it would drown the trail. */
+const OPACITY_UNDER_REPLAY = 0.22;
 
 /** The outline keeps a band in sight where it is narrower than a pixel. */
-const LAYERS: LayerSpecification[] = [
-  {
-    id: 'footprint-outlines',
-    type: 'line',
-    source: 'footprint',
-    paint: { 'line-color': ['get', 'color'], 'line-width': 1, 'line-opacity': 0.6 },
-  },
-  { id: 'footprint-bands', type: 'fill', source: 'footprint', paint: { 'fill-color': ['get', 'color'] } },
-];
+function footprintLayers(opacity: number): LayerSpecification[] {
+  return [
+    {
+      id: 'footprint-outlines',
+      type: 'line',
+      source: 'footprint',
+      paint: { 'line-color': ['get', 'color'], 'line-width': 0.7, 'line-opacity': opacity },
+    },
+    {
+      id: 'footprint-bands',
+      type: 'fill',
+      source: 'footprint',
+      paint: { 'fill-color': ['get', 'color'], 'fill-opacity': opacity },
+    },
+  ];
+}
+
+function footprintDrawing({ footprint, replay }: PageState): Drawing | null {
+  if (!footprint) return null;
+  const bands = footprint.map(({ level, area }) =>
+    areaFeature(area, { level, color: ratingColors(level).fill }),
+  );
+  return {
+    sources: { footprint: geoJson(bands, { tolerance: 0.1 }) },
+    layers: { tracks: footprintLayers(replay ? OPACITY_UNDER_REPLAY : 1) },
+  };
+}
 
 export function addFootprint({ map, watch }: Stage): void {
   const draw = createDrawing(map);
-  watch(['footprint'], ({ footprint }) => {
-    const bands = footprint?.map(({ level, area }) =>
-      areaFeature(area, { level, color: ratingColors(level).fill }),
-    );
-    draw(
-      bands
-        ? { sources: { footprint: geoJson(bands, { tolerance: 0.1 }) }, layers: { tracks: LAYERS } }
-        : null,
-    );
-  });
+  watch(['footprint', 'replay'], state => draw(footprintDrawing(state)));
 }

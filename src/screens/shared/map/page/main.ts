@@ -58,13 +58,18 @@ function openStage(map: MapLibreMap, input: PageInput): Stage {
 }
 
 async function serve(map: MapLibreMap): Promise<void> {
-  map.on('webglcontextlost', () => postToApp({ type: 'lost' }));
+  const life = new AbortController();
+  // MapLibre cannot restore custom layers, so the app starts a new page instead.
+  map.on('webglcontextlost', () => {
+    life.abort();
+    postToApp({ type: 'lost' });
+  });
   // Without this, the WebGL context lives on until the page is collected.
   window.addEventListener('pagehide', () => map.remove());
   await Promise.all([map.once('style.load'), ...Array.from(document.fonts, face => face.load())]);
 
   let stage: Stage | undefined;
-  listenToApp(message => {
+  listenToApp(life.signal, message => {
     if (stage) stage.update(changesIn(message));
     // The first message holds every part.
     else stage = openStage(map, changesIn(message) as PageInput);

@@ -27,12 +27,9 @@ function gridLines({ zoom, bounds: [west, south, east, north] }: Surroundings): 
 }
 
 function gridDrawing(state: PageState, surroundings: Surroundings): Drawing | null {
-  if (surroundings.zoom < MIN_ZOOM || planGround(state).surface !== 'bundled') return null;
-  const { grid, county } = paletteOf(state.look);
-  const paint = {
-    'line-color': state.hasTerrain ? county : grid,
-    'line-width': state.hasTerrain ? 1.5 : 0.8,
-  };
+  if (surroundings.zoom < MIN_ZOOM || state.hasTerrain || planGround(state).surface !== 'bundled')
+    return null;
+  const paint = { 'line-color': paletteOf(state.look).grid, 'line-width': 0.8 };
   return {
     sources: { grid: geoJson([linesFeature(gridLines(surroundings))]) },
     layers: { texture: [{ id: 'grid', type: 'line', source: 'grid', paint }] },

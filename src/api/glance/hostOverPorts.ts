@@ -1,6 +1,12 @@
 import { fromByteArray } from 'base64-js';
-import type { Http, HttpResult, Ports } from '../ports';
-import type { GlanceHost, HostRequest } from './glanceHost';
+import type { Assets, Http, HttpResult } from '../ports';
+import type { GlanceHost, HostRequest, SharedFiles } from './glanceHost';
+
+interface HostPorts {
+  http: Http;
+  surfaces: SharedFiles;
+  assets: Assets;
+}
 
 async function reply(http: Http, { url, maxBytes, binary }: HostRequest): Promise<HttpResult<string>> {
   if (!binary) return http.getText({ url, maxBytes });
@@ -9,11 +15,7 @@ async function reply(http: Http, { url, maxBytes, binary }: HostRequest): Promis
 }
 
 /** A host for where the app's own ports are at hand, as they are for Android's widgets. */
-export function hostOverPorts({
-  http,
-  surfaces,
-  assets,
-}: Pick<Ports, 'http' | 'surfaces' | 'assets'>): GlanceHost {
+export function hostOverPorts({ http, surfaces, assets }: HostPorts): GlanceHost {
   return {
     get: async requestJson => JSON.stringify(await reply(http, JSON.parse(requestJson) as HostRequest)),
     readShared: name => surfaces.readShared(name),

@@ -4,14 +4,15 @@ import { ScrollView, View } from 'react-native';
 import { answerDismissed, type ShownAnswer } from '../../store/answerSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { MINUTE_MS } from '../../utils/time/durations';
+import { Icon } from '../shared/components/Icon';
 import { IconButton } from '../shared/components/IconButton';
 import { Text } from '../shared/components/Text';
 import { useBottomInset } from '../shared/hooks/useBottomInset';
 import { useClockSelector } from '../shared/hooks/useClockSelector';
 import { useWording } from '../shared/hooks/useWording';
-import { spacing, themedStyles } from '../shared/theme/theme';
+import { radius, readableColumn, spacing, themedStyles } from '../shared/theme/theme';
 
-/** Shorter than the gap between alert checks, so that "no active alerts" never sits under a new warning. */
+/** An answer is not kept up to date, so "no active alerts" must be gone before the next routine check. */
 const SHOWN_MS = 2 * MINUTE_MS;
 
 function Banner({ sentence, routeName, givenAtMs }: ShownAnswer): ReactNode {
@@ -33,17 +34,27 @@ function Banner({ sentence, routeName, givenAtMs }: ShownAnswer): ReactNode {
   if (isOld) return null;
   return (
     // The screen above still leaves room for the home bar, which the banner takes over.
-    <View role="status" style={[styles.banner, { marginTop: -inset, paddingBottom: inset }]}>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
-        <Text testID="ask-sentence">{sentence}</Text>
-      </ScrollView>
-      <IconButton
-        icon="close"
-        look="plain"
-        label={t('glance:closeAnswer')}
-        onPress={() => dispatch(answerDismissed())}
-        style={styles.close}
-      />
+    <View
+      role="status"
+      style={[styles.banner, { marginTop: -inset, paddingBottom: Math.max(inset, spacing.sm) }]}
+    >
+      <View style={styles.card}>
+        <View style={styles.icon}>
+          <Icon name="waveform" color="accent" />
+        </View>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
+          <Text variant="footnote" testID="ask-sentence">
+            {sentence}
+          </Text>
+        </ScrollView>
+        <IconButton
+          icon="close"
+          look="plain"
+          label={t('glance:closeAnswer')}
+          onPress={() => dispatch(answerDismissed())}
+          style={styles.close}
+        />
+      </View>
     </View>
   );
 }
@@ -55,13 +66,15 @@ export function AnswerBanner(): ReactNode {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  banner: {
+  banner: { maxHeight: '25%', padding: spacing.sm, backgroundColor: colors.tabBar },
+  card: {
+    ...readableColumn,
     flexDirection: 'row',
-    maxHeight: '24%',
+    flexShrink: 1,
+    borderRadius: radius.card,
     backgroundColor: colors.surfaceRaised,
-    borderTopWidth: 2,
-    borderTopColor: colors.accent,
   },
-  words: { paddingVertical: spacing.md, paddingLeft: spacing.gutter },
+  icon: { padding: spacing.sm + 2 },
+  words: { paddingVertical: spacing.md },
   close: { alignSelf: 'flex-start' },
 }));

@@ -11,7 +11,7 @@ import { threatTitle } from '../alerts/alertWording';
 import { dayAndTime } from '../i18n/dayAndTime';
 import { gapDistance } from '../i18n/gapDistance';
 import { fetchedOf } from '../time/reading';
-import { joinSentences, placeLink, spokenPlace, type Answer, type Asking } from './answer';
+import { joinSentences, placeLink, type Answer, type Asking } from './answer';
 
 function endOf({ expiresMs }: Alert, { place, nowMs, wording }: Asking): string {
   return expiresMs === null
@@ -24,14 +24,14 @@ function alertSentence(alert: Alert, asking: Asking): string {
   const isWarning = isTornadoWarning(alert);
   const event = isWarning ? threatTitle(wording, { kind: 'warning', alert }) : alert.event;
   return joinSentences(
-    wording.t('glance:alerts.here', { event, place: spokenPlace(place), end: endOf(alert, asking) }),
+    wording.t('glance:alerts.here', { event, place: place.name, end: endOf(alert, asking) }),
     isWarning && wording.t('glance:alerts.takeCover'),
   );
 }
 
 function nearbySentence({ alert, distanceKm }: NearbyWarning, asking: Asking): string {
   const { place, wording } = asking;
-  const facts = { place: spokenPlace(place), end: endOf(alert, asking) };
+  const facts = { place: place.name, end: endOf(alert, asking) };
   return distanceKm === null
     ? wording.t('glance:alerts.nearbyUnplaced', facts)
     : wording.t('glance:alerts.nearby', { ...facts, distance: gapDistance(wording, distanceKm).spoken });
@@ -41,12 +41,12 @@ export function threatSentence(threat: TornadoThreat, asking: Asking): string {
   return threat.kind === 'nearby' ? nearbySentence(threat, asking) : alertSentence(threat.alert, asking);
 }
 
-function othersSentence(alerts: Alert[], { place, wording: { t } }: Asking): string | null {
+function othersSentence(alerts: Alert[], { wording: { t } }: Asking): string | null {
   const names = [...new Set(alerts.map(alert => alert.event))];
   const last = names.pop();
   if (last === undefined) return null;
   const events = names.length === 0 ? last : t('glance:list', { others: names.join(', '), last });
-  return t('glance:alerts.others', { place: place.name, events });
+  return t('glance:alerts.others', { events });
 }
 
 /** The most urgent alert in full and the rest by name. Only a tornado warning here comes before one nearby. */
@@ -67,9 +67,8 @@ export function alertsAnswer(readings: AlertReadings, asking: Asking): Answer {
   const { failure, nearbyFailure, isAllClear } = summary;
   const lastCheck = failure && fetchedOf(readings.own);
   const sentence = joinSentences(
-    failure && t('glance:alerts.failed', { place: spokenPlace(place) }),
-    inForceSentences(summary, asking) ||
-      (isAllClear && t('glance:alerts.none', { place: spokenPlace(place) })),
+    failure && t('glance:alerts.failed', { place: place.name }),
+    inForceSentences(summary, asking) || (isAllClear && t('glance:alerts.none', { place: place.name })),
     lastCheck &&
       t('glance:alerts.lastCheck', {
         time: dayAndTime(wording, lastCheck.fetchedAtMs, nowMs, place.timeZone),

@@ -1,6 +1,5 @@
 import type { Wording } from '../i18n/wording';
-import type { Locality, Place } from '../places/place';
-import { regionName } from '../places/regions';
+import type { Place } from '../places/place';
 import { appLink } from './appLink';
 
 /** Where and when a question is asked, and in which words it is answered. */
@@ -18,11 +17,6 @@ export interface Answer {
 
 export function joinSentences(...sentences: (string | null | undefined | false)[]): string {
   return sentences.filter(Boolean).join(' ');
-}
-
-/** A voice would read "Moore, OK" as "Moore, okay". */
-export function spokenPlace({ name, region }: Locality): string {
-  return `${name}, ${regionName(region)}`;
 }
 
 /** The current location's link carries no point, so that the app looks for the device afresh. */

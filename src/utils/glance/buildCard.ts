@@ -42,12 +42,13 @@ export function buildCard(readings: CardReadings, asking: Asking): GlanceCard {
   const weather = fetchedOf(readings.weather);
 
   const oldModelMs = readings.sources.model.status === 'stale' ? potential?.computedAtMs : undefined;
-  const asOfMs = Math.min(weather?.fetchedAtMs ?? nowMs, oldModelMs ?? nowMs);
+  const weatherMs = readings.weather.status === 'stale' ? readings.weather.fetchedAtMs : nowMs;
+  const asOfMs = Math.min(weatherMs, oldModelMs ?? nowMs);
   const ends = {
     // When a watch or warning ends its successor may be out, and the card would not know.
     current: Math.min(asOfMs + CURRENT_MS, alerts.threat?.alert.expiresMs ?? Infinity),
     score: potential ? scoreEndMs(potential) : nowMs,
-    weather: weather ? weather.fetchedAtMs + DAY_MS : nowMs,
+    weather: weatherMs + DAY_MS,
     alerts: nowMs + DAY_MS,
   };
 

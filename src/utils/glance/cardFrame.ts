@@ -5,7 +5,7 @@ import { bandOf } from '../potential/band';
 import type { PotentialScore } from '../potential/potentialScore';
 import { isNightAt } from '../weather/sunAndMoon';
 import type { WeatherSnapshot } from '../weather/weatherSnapshot';
-import { noPlaceAnswer, placeLink, spokenPlace, type Asking } from './answer';
+import { noPlaceAnswer, placeLink, type Asking } from './answer';
 import { conditionSymbol } from './conditionSymbol';
 import { frameAlert } from './frameAlert';
 import type { GlanceFrame } from './glanceCard';
@@ -84,8 +84,8 @@ export function cardFrame(facts: FrameFacts, asking: Asking): GlanceFrame {
     ...(facts.alerts && frameAlert(facts.alerts, asking)),
   };
   const { alert, alertDetail, badge, temperature, condition, scoreLabel, score, band, note } = frame;
-  const spokenScore = score && band && `${scoreLabel} ${wording.t('potential:spokenScore', { score, band })}`;
-  const spoken = [alert, alertDetail, spokenPlace(place), temperature, condition, spokenScore, note];
+  const spokenScore = score && band && wording.t('glance:card.spokenScore', { scoreLabel, score, band });
+  const spoken = [alert, alertDetail, place.name, temperature, condition, spokenScore, note];
   return {
     ...frame,
     place: placeLabel(place),

@@ -5,7 +5,7 @@ import type { ArchiveManifest } from '../tornadoes/archiveManifest';
 import type { ClosestMatch } from '../tornadoes/closestMatch';
 import { isNotableOnly } from '../tornadoes/coverage';
 import { tornadoPath } from '../tornadoes/tornadoPath';
-import { joinSentences, placeLink, spokenPlace, type Answer } from './answer';
+import { joinSentences, placeLink, type Answer } from './answer';
 
 export function nearestTornadoAnswer(
   { tornado, distanceKm }: ClosestMatch,
@@ -16,7 +16,7 @@ export function nearestTornadoAnswer(
   const { t, format } = wording;
   const sentence = joinSentences(
     t(tornado.rating === 'EFU' ? 'glance:nearest.unrated' : 'glance:nearest.rated', {
-      place: spokenPlace(place),
+      place: place.name,
       rating: tornado.rating,
       date: format.date(tornado.startTimeMs, tornado.timeZone, 'long'),
     }),

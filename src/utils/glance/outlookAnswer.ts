@@ -7,16 +7,15 @@ import { bandOf } from '../potential/band';
 import type { Situation } from '../potential/potentialSources';
 import { fetchedOf, type ReadingState } from '../time/reading';
 import { threatSentence } from './alertsAnswer';
-import { joinSentences, placeLink, spokenPlace, type Answer, type Asking } from './answer';
+import { joinSentences, placeLink, type Answer, type Asking } from './answer';
 
 /** Before dawn one outlook covers the night and another the day, and the higher risk is the one to say. */
 function riskSentence(risks: PlaceRisk[], { place, wording: { t } }: Asking): string {
   const category = RISK_CATEGORIES.filter(level => risks.some(risk => risk.category === level)).at(-1);
   const percent = Math.max(...risks.map(risk => risk.probabilityPct));
-  if (category === undefined && percent === 0)
-    return t('glance:outlook.noRisk', { place: spokenPlace(place) });
+  if (category === undefined && percent === 0) return t('glance:outlook.noRisk', { place: place.name });
   return t('glance:outlook.risk', {
-    place: spokenPlace(place),
+    place: place.name,
     category: t(`outlooks:category.${category ?? 'none'}.title`),
     chance: percent === 0 ? t('glance:outlook.veryLow') : t('outlooks:percent', { percent }),
   });
@@ -25,7 +24,7 @@ function riskSentence(risks: PlaceRisk[], { place, wording: { t } }: Asking): st
 function outlookSentences(reading: ReadingState<PlaceRisk[]>, asking: Asking): string {
   const { place, nowMs, wording } = asking;
   const risks = fetchedOf(reading)?.value.filter(risk => nowMs < risk.validToMs) ?? [];
-  if (risks.length === 0) return wording.t('glance:outlook.failed', { place: spokenPlace(place) });
+  if (risks.length === 0) return wording.t('glance:outlook.failed', { place: place.name });
   const time = reading.status === 'stale' && dayAndTime(wording, reading.fetchedAtMs, nowMs, place.timeZone);
   return joinSentences(riskSentence(risks, asking), time && wording.t('glance:outlook.stale', { time }));
 }

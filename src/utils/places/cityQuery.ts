@@ -27,13 +27,21 @@ export interface QueryReadings {
 }
 
 /** Everything that may follow a town's name to say that it is in a region. */
-const QUALIFIERS = COUNTRIES.flatMap(country =>
-  Object.entries(REGION_NAMES[country]).map(([region, name]) => {
+interface Qualifiers {
+  region: string;
+  keys: string[];
+}
+
+function listQualifiers(country: Country): Qualifiers[] {
+  return Object.entries(REGION_NAMES[country]).map(([region, name]) => {
     const own = [region.toLowerCase(), nameKey(name)];
     const withCountry = COUNTRY_KEYS[country].flatMap(end => [end, ...own.map(start => start + end)]);
     return { region, keys: [...own, ...withCountry] };
-  }),
-);
+  });
+}
+
+/** Made at first use, since the app's start and the widgets load this file without searching. */
+let qualifiers: Qualifiers[] | undefined;
 
 function splitOffRegion(words: string[], fits: (qualifier: string, typed: string) => boolean): CityQuery[] {
   return words
@@ -41,7 +49,8 @@ function splitOffRegion(words: string[], fits: (qualifier: string, typed: string
     .map((_word, index) => {
       const nameLength = words.length - 1 - index;
       const typed = words.slice(nameLength).join('');
-      const matches = QUALIFIERS.filter(({ keys }) => keys.some(key => fits(key, typed)));
+      qualifiers ??= COUNTRIES.flatMap(listQualifiers);
+      const matches = qualifiers.filter(({ keys }) => keys.some(key => fits(key, typed)));
       return { key: words.slice(0, nameLength).join(''), regions: matches.map(({ region }) => region) };
     })
     .filter(({ key, regions }) => key.length >= CITY_QUERY_LENGTH.min && regions.length > 0);

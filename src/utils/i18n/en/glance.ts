@@ -15,7 +15,7 @@ export const glance = {
     none: 'No active alerts for {{place}}.',
     here: '{{event}} for {{place}} until {{end}}.',
     takeCover: 'Take cover now.',
-    others: 'Also active for {{place}}: {{events}}.',
+    others: 'Also active: {{events}}.',
     nearby: 'Tornado Warning {{distance}} from {{place}} until {{end}}.',
     nearbyUnplaced: 'Tornado Warning near {{place}} until {{end}}.',
     noEnd: 'further notice',
@@ -37,6 +37,7 @@ export const glance = {
   },
   card: {
     uncalibrated: 'Potential, uncalibrated',
+    spokenScore: '{{scoreLabel}}: {{score}} out of 10, {{band}}',
     updated: 'Updated {{time}}',
     stale: 'Stale · {{time}}',
     noData: 'No recent data',

@@ -1,0 +1,38 @@
+import { createDemoHttp } from '../../dev/demo/demoHttp';
+import { builtAssets } from '../../scripts/assets/builtAssets';
+import { runBare } from '../../scripts/glance/runBare';
+import { hostOverPorts } from '../../src/api/glance/hostOverPorts';
+import { openStore } from '../../src/store/openStore';
+import { placeChosen } from '../../src/store/placeEvents';
+import { createTestSources } from './createTestSources';
+import { FakeClock } from './FakeClock';
+import { FakeHttp } from './FakeHttp';
+import { MemoryStorage } from './MemoryStorage';
+
+/** The app's store and the built glance bundle, joined only by shared files. It is 07:00 in Oklahoma. */
+export async function createTestGlance({ place = null, scenario = 'quiet' } = {}) {
+  const clock = new FakeClock('2026-05-06T12:00:00Z');
+  const http = new FakeHttp(createDemoHttp(scenario, clock));
+  const files = new MemoryStorage();
+  const surfaces = {
+    readShared: name => files.get(name),
+    writeShared: (name, json) => files.set(name, json),
+    reload: jest.fn(),
+  };
+  const locale = { region: 'US', uses24HourClock: true };
+  const store = await openStore({ ...createTestSources({ http, clock }), surfaces, locale });
+  const host = hostOverPorts({ http, surfaces, assets: builtAssets });
+  const bundle = await builtAssets.read('glance/bundle');
+
+  /** Dispatches in the app, and lets it pass the result on. */
+  async function inApp(action) {
+    await store.dispatch(action);
+    await new Promise(setImmediate);
+  }
+
+  const ask = async (question, placeId) =>
+    JSON.parse(await runBare(bundle, host, clock, { ask: question, placeId }));
+
+  if (place) await inApp(placeChosen({ place }));
+  return { clock, http, files, surfaces, store, inApp, ask };
+}

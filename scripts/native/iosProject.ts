@@ -8,6 +8,8 @@ import { readXcodeProject, type XcodeTarget } from './xcodeTargets';
 interface ExpectedTarget {
   id: string;
   embeds: string[];
+  /** The asset groups that a script phase copies into it. */
+  assets: string[];
   /** Text that the value of each key of its Info.plist must hold. */
   info: Record<string, string>;
 }
@@ -19,19 +21,21 @@ const TARGETS: Record<string, ExpectedTarget> = {
   Stormwake: {
     id: APP_ID,
     embeds: ['StormwakeWidgets.appex', 'StormwakeWatch.app'],
+    assets: ['glance', 'archive'],
     info: {
       CFBundleURLTypes: `["${SCHEME_NAME}"]`,
       NSLocationWhenInUseUsageDescription: 'location',
       UIApplicationSceneManifest: '.SceneDelegate"',
     },
   },
-  StormwakeWidgets: { id: `${APP_ID}.widgets`, embeds: [], info: WIDGET_INFO },
+  StormwakeWidgets: { id: `${APP_ID}.widgets`, embeds: [], assets: ['glance'], info: WIDGET_INFO },
   StormwakeWatch: {
     id: `${APP_ID}.watchkitapp`,
     embeds: ['StormwakeWatchWidgets.appex'],
+    assets: [],
     info: { WKApplication: 'true', WKCompanionAppBundleIdentifier: `"${APP_ID}"` },
   },
-  StormwakeWatchWidgets: { id: `${APP_ID}.watchkitapp.widgets`, embeds: [], info: WIDGET_INFO },
+  StormwakeWatchWidgets: { id: `${APP_ID}.watchkitapp.widgets`, embeds: [], assets: [], info: WIDGET_INFO },
 };
 
 function checkPlist(
@@ -48,14 +52,15 @@ function checkPlist(
 
 function checkTarget(
   tree: NativeTree,
-  { name, files, dependencies, settings }: XcodeTarget,
-  { id, embeds, info }: ExpectedTarget,
+  { name, files, scriptWords, dependencies, settings }: XcodeTarget,
+  { id, embeds, assets, info }: ExpectedTarget,
 ): string[] {
   const fonts = files
     .filter(path => path.endsWith('.ttf'))
     .map<[string, string]>(path => ['UIAppFonts', basename(path)]);
   return [
     ...lacking(name, files, embeds),
+    ...lacking(`${name}'s copy phase`, scriptWords, assets),
     ...lacking(
       `${name}'s list of dependencies`,
       dependencies,

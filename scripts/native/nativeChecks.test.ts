@@ -23,6 +23,7 @@ test.each([
   ['a wrong app group', checkIosProject, '.entitlements', 'group.app', 'group.org', /application-groups/],
   ['a reference to no file', checkIosProject, 'pbxproj', 'path = Palette.swift', 'path = Gone.swift', /Gone.swift/],
   ['a type from another target', checkIosProject, 'PhoneLink.swift', 'GlanceCard.', 'GlanceEngine.', /Watch lacks GlanceEngine/],
+  ['an archive left out of the app', checkIosProject, 'pbxproj', 'glance archive', 'glance', /copy phase lacks archive/],
   ['an unlisted font', checkIosProject, 'Stormwake/Info.plist', 'Inter-Bold', 'Inter', /Inter-Bold.ttf/],
   ['backup turned on', checkAndroidProject, 'Manifest.xml', 'Backup="false"', 'Backup="true"', /allowBackup/],
   ['a renamed view', checkAndroidProject, 'widget_card.xml', 'id/note', 'id/footer', /lacks id\/note/],

@@ -11,6 +11,7 @@ interface ProjectObject {
   fileRef?: string;
   mainGroup?: string;
   target?: string;
+  shellScript?: string;
   buildConfigurationList?: string;
   buildConfigurations?: string[];
   buildSettings?: Record<string, string>;
@@ -24,6 +25,8 @@ export interface XcodeTarget {
   name: string;
   /** What its phases compile, copy or embed: a source's path, or a product's name. */
   files: string[];
+  /** The words of its script phases. */
+  scriptWords: string[];
   dependencies: string[];
   /** For each build configuration. */
   settings: Partial<Record<string, string>>[];
@@ -59,6 +62,7 @@ export function readXcodeProject(tree: NativeTree): { targets: XcodeTarget[]; so
     files: all(buildPhases)
       .flatMap(phase => all(phase.files))
       .map(({ fileRef }) => pathsById.get(fileRef) ?? object(fileRef).path ?? ''),
+    scriptWords: all(buildPhases).flatMap(phase => phase.shellScript?.split(/\s/) ?? []),
     dependencies: all(dependencies).map(({ target }) => object(target).name ?? ''),
     settings: all(object(buildConfigurationList).buildConfigurations).map(
       ({ buildSettings = {} }) => buildSettings,

@@ -20,7 +20,8 @@ import { readNorthAmerica } from '../../map/atlases';
 
 /** In square degrees: the outline drops a vertex whose triangle is smaller. */
 const OUTLINE_MIN_AREA = 0.04;
-const OUTBREAK_TRACKS = { framed: 8, drawn: 60 };
+const OFF_PICTURE_LAT = 61;
+const OUTBREAK_TRACKS = { framed: 8, drawn: 40 };
 /** An equidistant cone, true along 40° N, placed to fit the lower 48 states and southern Canada. */
 const CONE = { meridian: -96, apexLat: 108.3, turnPerDegree: 0.0112, unitsPerDegree: 23, apexY: -1260 };
 
@@ -54,7 +55,9 @@ function drawContinent(events: TornadoEvent[]): ArchiveSketches['continent'] {
   );
   const draw = (lines: number[][][]): string =>
     sketchLines(
-      (lines as Position[][]).filter(line => line.some(vertex => onCone(vertex)[1] > 0)),
+      (lines as Position[][])
+        .map(line => line.filter(([, lat]) => lat < OFF_PICTURE_LAT))
+        .filter(line => line.length > 1),
       onCone,
     );
   const strong = events.filter(event => (ratingLevel(event.rating) ?? 0) >= CONTINENT_MIN_LEVEL);

@@ -1,14 +1,15 @@
 import { boundsOf } from '../../../src/utils/geo/bounds';
 import { toPosition } from '../../../src/utils/geo/point';
 import type { ArchiveManifest } from '../../../src/utils/tornadoes/archiveManifest';
+import type { Facet } from '../../../src/utils/tornadoes/catalogue/facets';
 import { encodeFootprint } from '../../../src/utils/tornadoes/catalogue/footprintCodec';
 import {
-  ROWS_PER_BLOCK,
   ROWS_PER_SHARD,
   type CatalogueIndex,
   type ShardEntry,
 } from '../../../src/utils/tornadoes/catalogue/layout';
 import { toRow } from '../../../src/utils/tornadoes/catalogue/row';
+import { ratingLevel } from '../../../src/utils/tornadoes/rating';
 import type { Outbreak, TornadoEvent } from '../../../src/utils/tornadoes/tornado';
 import { parseTornadoId } from '../../../src/utils/tornadoes/tornadoId';
 import { tornadoPath } from '../../../src/utils/tornadoes/tornadoPath';
@@ -26,14 +27,21 @@ export interface Catalogue {
   manifest: ArchiveManifest;
 }
 
-const FAMILIES = ['short', 'long', 'ntp'] as const;
-/** About 20 km. */
-const LONG_PATH_DEGREES = 0.2;
+const FAMILIES = ['minor', 'major', 'eccc', 'ntp'] as const;
+/** A path that spans about 20 km, or this rating, makes a tornado a major one. */
+const MAJOR = { spanDegrees: 0.2, level: 3 };
 
-/** NTP's licence keeps its rows apart. Long paths are kept apart so that the bounds of the rest stay tight. */
-function familyOf({ cells, bounds: [west, south, east, north] }: PlacedRow): (typeof FAMILIES)[number] {
-  if (cells.source === 'ntp') return 'ntp';
-  return Math.max(east - west, north - south) > LONG_PATH_DEGREES ? 'long' : 'short';
+/**
+ * NTP's licence keeps its rows apart. With major tornadoes apart too, the bounds of the rest stay
+ * tight, and a search for strong ones reads few files.
+ */
+function familyOf({
+  cells: { source, rating },
+  bounds: [west, south, east, north],
+}: PlacedRow): (typeof FAMILIES)[number] {
+  if (source === 'ntp' || source === 'eccc') return source;
+  const isLong = Math.max(east - west, north - south) > MAJOR.spanDegrees;
+  return isLong || (ratingLevel(rating) ?? 0) >= MAJOR.level ? 'major' : 'minor';
 }
 
 function placeRow({ footprintGeo, ...tornado }: TornadoEvent, narrative?: string): PlacedRow {
@@ -48,8 +56,13 @@ function placeRow({ footprintGeo, ...tornado }: TornadoEvent, narrative?: string
 }
 
 function describeShard(name: string, rows: PlacedRow[]): ShardEntry {
-  const outbreakIds = [...new Set(rows.flatMap(({ cells }) => cells.outbreakId ?? []))];
-  return { name, rowCount: rows.length, bounds: jointBounds(rows), outbreakIds };
+  const distinct = (facet: Facet): (string | null)[] => [...new Set(rows.map(({ cells }) => cells[facet]))];
+  const facets = {
+    outbreakId: distinct('outbreakId'),
+    rating: distinct('rating'),
+    country: distinct('country'),
+  };
+  return { name, rowCount: rows.length, bounds: jointBounds(rows), facets };
 }
 
 export function encodeCatalogue({ events, outbreaks, narratives, manifest }: Catalogue): AssetFiles {
@@ -61,7 +74,7 @@ export function encodeCatalogue({ events, outbreaks, narratives, manifest }: Cat
     cluster(members, ROWS_PER_SHARD).forEach((rows, number) => {
       const name = `${family}-${number}`;
       index.shards.push(describeShard(name, rows));
-      Object.assign(files, encodeShard(name, cluster(rows, ROWS_PER_BLOCK)));
+      Object.assign(files, encodeShard(name, rows));
     });
   }
   return {

@@ -1,9 +1,14 @@
 import type { Bounds } from '../../../src/utils/geo/point';
-import { annexName, SEPARATOR, type Annex } from '../../../src/utils/tornadoes/catalogue/layout';
+import {
+  annexName,
+  ROWS_PER_BLOCK,
+  SEPARATOR,
+  type Annex,
+} from '../../../src/utils/tornadoes/catalogue/layout';
 import { COLUMNS, type Row } from '../../../src/utils/tornadoes/catalogue/row';
 import type { AssetFiles } from '../../assets/assetGroup';
 import { asciiJson } from './asciiJson';
-import { jointBounds } from './cluster';
+import { cluster, jointBounds } from './cluster';
 import { encodeColumn } from './encodeColumn';
 
 export interface PlacedRow extends Row {
@@ -17,7 +22,7 @@ function encodeRows(blocks: PlacedRow[][]): string {
   return [
     asciiJson(blocks.map(jointBounds)),
     blocks.map(rows => rows.map(row => row.lines).join(SEPARATOR.row)).join(SEPARATOR.block),
-    ...COLUMNS.map(name => name + SEPARATOR.field + encodeColumn(cells.map(cell => cell[name]))),
+    ...COLUMNS.map(name => encodeColumn(cells.map(cell => cell[name]))),
   ].join(SEPARATOR.line);
 }
 
@@ -30,7 +35,10 @@ function encodeAnnex(shardName: string, rows: PlacedRow[], annex: Annex): AssetF
 }
 
 /** A shard's own file and those beside it. */
-export function encodeShard(name: string, blocks: PlacedRow[][]): AssetFiles {
+export function encodeShard(name: string, rows: PlacedRow[]): AssetFiles {
+  const blocks = cluster(rows, ROWS_PER_BLOCK).map(block =>
+    block.toSorted((a, b) => a.cells.day - b.cells.day),
+  );
   return {
     [name]: encodeRows(blocks),
     ...encodeAnnex(name, blocks.flat(), 'footprints'),

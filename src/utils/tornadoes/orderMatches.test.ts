@@ -22,7 +22,7 @@ test.each([
   ['deaths', ['old', 'recent', 'unrated', 'weak']],
 ])('sorts by %s, with unknown values last', async (order, names) => {
   const matches = await archive.search({ near });
-  expect(orderMatches(matches, order, near).map(index => matches.tornadoAt(index).name)).toEqual(names);
+  expect(orderMatches(matches, order, near)(10).map(index => matches.tornadoAt(index).name)).toEqual(names);
 });
 
 test('hands the map every match, the strongest last, with F and EF together', async () => {

@@ -26,12 +26,12 @@ export function placeStory(matches: Matches, near: Circle, today: string): Place
   const closest = closestMatch(matches, near);
   if (closest === null) return null;
   const days = matches.column('day');
-  const byRating = orderMatches(matches, 'rating');
+  const byRating = orderMatches(matches, 'rating')(matches.count);
   const strongest = matches.tornadoAt(byRating[0] ?? 0);
   return {
     closest,
     strongest: strongest.rating === 'EFU' ? null : strongest,
-    latest: matches.tornadoAt(orderMatches(matches, 'date')[0] ?? 0),
+    latest: matches.tornadoAt(orderMatches(matches, 'date')(1)[0] ?? 0),
     today,
     onThisDay: byRating
       .filter(index => monthAndDay(toIsoDay(days[index] ?? 0)) === monthAndDay(today))

@@ -28,12 +28,15 @@ export function fitSquare([west, south, east, north]: Bounds): Projection {
   ];
 }
 
-/** A line of one vertex is given it twice, which a round cap draws as a dot. */
+/** A line of one vertex takes a step of no length, which a round cap draws as a dot. */
+function sketchLine(line: Position[], project: Projection): string {
+  const numbers = line.flatMap(project).map(Math.round);
+  const steps = numbers.slice(2).map((number, index) => number - (numbers[index] ?? 0));
+  return `M${numbers.slice(0, 2).join(' ')}l${steps.join(' ') || '0 0'}`;
+}
+
 export function sketchLines(lines: Position[][], project: Projection): string {
-  return lines
-    .map(line => (line.length === 1 ? [...line, ...line] : line))
-    .map(line => `M${line.flatMap(project).map(Math.round).join(' ')}`)
-    .join('');
+  return lines.map(line => sketchLine(line, project)).join('');
 }
 
 export function sketchTracks(tracks: TrackSet, project: Projection): Sketch {

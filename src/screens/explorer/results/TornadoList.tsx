@@ -30,16 +30,15 @@ export function TornadoList({ search, order, picked, onChange }: Props): ReactNo
     query: { near },
   } = search;
   const list = useRef<FlashListRef<number>>(null);
-  const ordered = useMemo(() => orderMatches(matches, order, near), [matches, order, near]);
+  const take = useMemo(() => orderMatches(matches, order, near), [matches, order, near]);
+  const [scrolled, setScrolled] = useState({ take, count: PAGE_ROWS });
+  const count = scrolled.take === take ? scrolled.count : PAGE_ROWS;
   const rows = useMemo(
-    () => (picked === undefined ? ordered : [picked, ...ordered.filter(index => index !== picked)]),
-    [ordered, picked],
+    () => (picked === undefined ? take(count) : [picked, ...take(count).filter(index => index !== picked)]),
+    [take, count, picked],
   );
-  const [scrolled, setScrolled] = useState({ rows, count: PAGE_ROWS });
-  const count = scrolled.rows === rows ? scrolled.count : PAGE_ROWS;
-  const shown = useMemo(() => rows.slice(0, count), [rows, count]);
 
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [rows]);
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [take, picked]);
 
   const renderRow = useCallback(
     ({ item }: { item: number }): ReactElement => {
@@ -54,12 +53,12 @@ export function TornadoList({ search, order, picked, onChange }: Props): ReactNo
   return (
     <FlashList
       ref={list}
-      data={shown}
+      data={rows}
       renderItem={renderRow}
       ListHeaderComponent={<SearchNotices search={search} onChange={onChange} />}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReachedThreshold={4}
-      onEndReached={count < rows.length ? () => setScrolled({ rows, count: count + PAGE_ROWS }) : null}
+      onEndReached={count < matches.count ? () => setScrolled({ take, count: count + PAGE_ROWS }) : null}
     />
   );
 }

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { SQUARE_SIZE, type Sketch } from '../../../utils/tornadoes/sketch';
-import { ratingColors } from '../theme/ratingColors';
+import { ratingColors, ratingLineColor } from '../theme/ratingColors';
 import { useTheme } from '../theme/theme';
 
 /** Lines are this much of their width on the map. */
 const LINE_SHARE = 0.62;
 
 export function TrackThumbnail({ sketch, size }: { sketch: Sketch; size: number }): ReactNode {
-  const ink = useTheme().scheme === 'dark' ? 'lineOnDark' : 'lineOnLight';
+  const { scheme } = useTheme();
   return (
     <Svg aria-hidden width={size} height={size} viewBox={`0 0 ${SQUARE_SIZE} ${SQUARE_SIZE}`}>
       {sketch.map(({ level, d }) => {
@@ -18,7 +18,7 @@ export function TrackThumbnail({ sketch, size }: { sketch: Sketch; size: number 
             key={level}
             d={d}
             fill="none"
-            stroke={line[ink]}
+            stroke={ratingLineColor(level, scheme)}
             strokeOpacity={line.lineOpacity}
             strokeWidth={(line.lineWidth * LINE_SHARE * SQUARE_SIZE) / size}
             strokeLinecap="round"

@@ -1,8 +1,10 @@
 import type { Bounds } from '../../geo/point';
 import type { ArchiveManifest } from '../archiveManifest';
+import type { Facet } from './facets';
 
-/** A shard is one file of neighbouring tornadoes. A search skips it, or a block of it, by its bounds. */
+/** A shard is one file of neighbouring tornadoes. */
 export const ROWS_PER_SHARD = 2048;
+/** A block is a shard's closest neighbours, in order of date. */
 export const ROWS_PER_BLOCK = 32;
 const ROWS_PER_ANNEX = 512;
 
@@ -23,7 +25,7 @@ export interface ShardEntry {
   name: string;
   rowCount: number;
   bounds: Bounds;
-  outbreakIds: string[];
+  facets: Record<Facet, (string | null)[]>;
 }
 
 export interface CatalogueIndex {

@@ -1,8 +1,10 @@
-import { BITS_PER_CHAR, FIRST_CHAR_CODE, type ColumnHeader } from './layout';
+import { BITS_PER_CHAR, FIRST_CHAR_CODE, SEPARATOR, type ColumnHeader } from './layout';
 
 /** Gives any row's value straight from the packed text, so that opening a column costs next to nothing. */
-export function readColumn(codes: string, { bitsPerCode, key }: ColumnHeader): (row: number) => unknown {
-  const mask = 2 ** bitsPerCode - 1;
+export function readColumn(line: string): (row: number) => unknown {
+  const [header = '', codes = ''] = line.split(SEPARATOR.field);
+  const { bitsPerCode, key } = JSON.parse(header) as ColumnHeader;
+  const mask = (1 << bitsPerCode) - 1;
   return row => {
     const firstBit = row * bitsPerCode;
     const skippedBits = firstBit % BITS_PER_CHAR;

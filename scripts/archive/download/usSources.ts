@@ -3,7 +3,7 @@ import { FIRST_YEAR } from '../../../src/utils/tornadoes/coverage';
 import { readSpc } from '../importers/spc';
 import { lastSpcYear, MIRROR_FOLDERS, nceiEditions } from '../mirror';
 import { NCEI_TORNADO, readSegments } from '../ncei/segment';
-import { readGrid } from '../table/readTable';
+import { readGrid } from '../table/readGrid';
 import { toSourceFile, type SourceFile } from '../table/sourceFile';
 import type { DownloadCache } from './downloadCache';
 import { Refusal, type Download } from './downloader';

@@ -42,7 +42,7 @@ test('takes -999 for unknown, never for zero', () => {
     injuries: null,
     propertyLoss: null,
   };
-  expect(importOne({})).toMatchObject(unknown);
+  expect(importOne({ LENGTH_M: '-999.0', HUMAN_INJ: '-999.00' })).toMatchObject(unknown);
 });
 
 test('reads a path as a straight line in metres, and stays on the F scale after 2007', () => {

@@ -2,17 +2,26 @@ import { find as findZones } from 'geo-tz/all';
 import moment from 'moment-timezone';
 import * as v from 'valibot';
 import { distanceKm } from '../../../src/utils/geo/distance';
-import { REGION_NAMES } from '../../../src/utils/places/regions';
 import { amount, clockMs, count, orUnknown } from '../table/cells';
 import { readTable } from '../table/readTable';
 import type { SourceFile } from '../table/sourceFile';
 import type { Tally } from '../Tally';
 import { canadianPlace } from './canadianPlace';
-import { latitude, lengthKmFrom, level, longitude, pointAt, pointOrNull, widthMFrom } from './measures';
+import {
+  anyDegrees,
+  latitude,
+  lengthKmFrom,
+  level,
+  longitude,
+  pointAt,
+  pointOrNull,
+  regionOf,
+  widthMFrom,
+} from './measures';
 import { atLeastOne, PLAIN_REPORT, type Report } from './report';
 import { dayMs, hasRealDate, NOON_MS, parseDayMs } from './times';
 
-const UNKNOWN = '-999';
+const UNKNOWN = -999;
 
 const columns = v.object({
   YYYY_LOCAL: count,
@@ -21,12 +30,12 @@ const columns = v.object({
   HHMM_LOCAL: clockMs,
   YYYYMMDDHH: v.string(),
   NEAR_CMMTY: v.string(),
-  PROVINCE: v.picklist(Object.keys(REGION_NAMES.CA)),
+  PROVINCE: regionOf('CA'),
   FUJITA: level,
   START_LAT_: latitude,
   START_LON_: longitude,
-  END_LAT_N: v.string(),
-  END_LON_W: v.string(),
+  END_LAT_N: anyDegrees,
+  END_LON_W: anyDegrees,
   LENGTH_M: lengthKmFrom.metres,
   WIDTH_MAX_: widthMFrom.metres,
   HUMAN_FATA: orUnknown(count, UNKNOWN),

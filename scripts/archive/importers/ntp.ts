@@ -1,14 +1,13 @@
 import CheapRuler from 'cheap-ruler';
 import * as v from 'valibot';
 import type { Point } from '../../../src/utils/geo/point';
-import { REGION_NAMES } from '../../../src/utils/places/regions';
 import { DAY_MS, HOUR_MS } from '../../../src/utils/time/durations';
 import { clockMs, coded, count, decimal, orUnknown } from '../table/cells';
 import { readTable } from '../table/readTable';
 import type { SourceFile } from '../table/sourceFile';
 import type { Tally } from '../Tally';
 import { canadianPlace } from './canadianPlace';
-import { latitude, lengthKmFrom, level, longitude, pointAt, widthMFrom } from './measures';
+import { latitude, lengthKmFrom, level, longitude, pointAt, regionOf, widthMFrom } from './measures';
 import { atLeastOne, PLAIN_REPORT, type Report } from './report';
 import { dayMs, hasRealDate, NOON_MS } from './times';
 
@@ -20,14 +19,10 @@ const HOURS_BEHIND_UTC = {
   NDT: 2.5, NST: 3.5, ADT: 3, AST: 4, EDT: 4, EST: 5, CDT: 5, CST: 6, MDT: 6, MST: 7, PDT: 7, PST: 8,
 };
 
-const PROVINCE_CODES = Object.fromEntries(
-  Object.entries(REGION_NAMES.CA).map(([code, name]) => [name, code]),
-);
-
 const columns = v.object({
   'Event Type': v.string(),
   'Event Name': v.string(),
-  Province: coded(PROVINCE_CODES),
+  Province: regionOf('CA'),
   Year: count,
   Month: count,
   Day: count,

@@ -5,10 +5,20 @@ import { amount, clockMs, count, orUnknown } from '../table/cells';
 import { readTable } from '../table/readTable';
 import type { SourceFile } from '../table/sourceFile';
 import type { Tally } from '../Tally';
-import { latitude, lengthKmFrom, level, longitude, pointAt, pointOrNull, widthMFrom } from './measures';
+import {
+  anyDegrees,
+  latitude,
+  lengthKmFrom,
+  level,
+  longitude,
+  pointAt,
+  pointOrNull,
+  regionOf,
+  widthMFrom,
+} from './measures';
 import { atLeastOne, PLAIN_REPORT, type Report } from './report';
 import { credibleEndMs, dayMs, hasRealDate, parseDayMs } from './times';
-import { countyCode, US_STATES } from './usAtlas';
+import { countyCode } from './usAtlas';
 
 /** Times are Central Standard in every state and season, whatever `tz` says, unless it says GMT. */
 export const SPC_OFFSET_MS = -6 * HOUR_MS;
@@ -28,15 +38,15 @@ const columns = v.object({
   dy: count,
   time: clockMs,
   tz: count,
-  st: v.picklist([...US_STATES.keys()]),
-  mag: orUnknown(level, '-9'),
+  st: regionOf('US'),
+  mag: orUnknown(level, -9),
   inj: orUnknown(count),
   fat: orUnknown(count),
   loss: orUnknown(amount),
   slat: latitude,
   slon: longitude,
-  elat: v.string(),
-  elon: v.string(),
+  elat: anyDegrees,
+  elon: anyDegrees,
   len: lengthKmFrom.miles,
   wid: widthMFrom.yards,
   sg: v.string(),

@@ -1,9 +1,8 @@
 import * as v from 'valibot';
 import type { Point } from '../../../src/utils/geo/point';
-import { REGION_NAMES } from '../../../src/utils/places/regions';
 import { HOUR_MS } from '../../../src/utils/time/durations';
 import type { Rating } from '../../../src/utils/tornadoes/rating';
-import { lengthKmFrom, pointOrNull, rating, widthMFrom } from '../importers/measures';
+import { anyDegrees, lengthKmFrom, pointOrNull, rating, regionOf, widthMFrom } from '../importers/measures';
 import { credibleEndMs, dayMs, hasRealDate } from '../importers/times';
 import { countyCode } from '../importers/usAtlas';
 import { clockMs, coded, count, orUnknown } from '../table/cells';
@@ -44,16 +43,9 @@ const ZONES = {
 
 const LOSS_UNITS: Record<string, number> = { K: 1e3, M: 1e6, B: 1e9 };
 
-/** The state is its name in capitals, and once its postal code. */
-const STATE_CODES = Object.fromEntries(
-  Object.entries(REGION_NAMES.US).flatMap(([code, name]) =>
-    [code, name.toUpperCase()].map(key => [key, code]),
-  ),
-);
-
 const columns = v.object({
   EVENT_TYPE: v.string(),
-  STATE: coded(STATE_CODES),
+  STATE: regionOf('US'),
   CZ_FIPS: count,
   CZ_TIMEZONE: v.pipe(
     v.string(),
@@ -66,10 +58,10 @@ const columns = v.object({
   END_YEARMONTH: count,
   END_DAY: count,
   END_TIME: clockMs,
-  BEGIN_LAT: v.string(),
-  BEGIN_LON: v.string(),
-  END_LAT: v.string(),
-  END_LON: v.string(),
+  BEGIN_LAT: anyDegrees,
+  BEGIN_LON: anyDegrees,
+  END_LAT: anyDegrees,
+  END_LON: anyDegrees,
   TOR_F_SCALE: orUnknown(rating),
   TOR_LENGTH: lengthKmFrom.miles,
   TOR_WIDTH: widthMFrom.yards,

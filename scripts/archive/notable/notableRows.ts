@@ -1,12 +1,12 @@
 import * as v from 'valibot';
-import { instantSchema } from '../../../src/api/providers/wireSchemas';
 import { COUNTRIES } from '../../../src/utils/places/place';
 import { SHAPE_SOURCES, TORNADO_SOURCES, TRACK_QUALITIES } from '../../../src/utils/tornadoes/tornado';
-import { latitude, level, longitude, rating } from '../importers/measures';
+import { anyDegrees, latitude, level, longitude, rating } from '../importers/measures';
 import { amount, count, orUnknown } from '../table/cells';
 
 const text = v.pipe(v.string(), v.nonEmpty());
 const day = v.pipe(v.string(), v.isoDate());
+const instant = v.pipe(v.string(), v.endsWith('Z'), v.transform(Date.parse), v.finite());
 const path = v.array(v.tuple([v.number(), v.number()]));
 
 function words<Word>(word: v.GenericSchema<unknown, Word>): v.GenericSchema<string, Word[]> {
@@ -25,13 +25,13 @@ export const tornadoRow = v.object({
   near: text,
   country: v.picklist(COUNTRIES),
   zone: text,
-  start: instantSchema,
-  end: orUnknown(instantSchema),
+  start: instant,
+  end: orUnknown(instant),
   rating,
   startLat: latitude,
   startLon: longitude,
-  endLat: v.string(),
-  endLon: v.string(),
+  endLat: anyDegrees,
+  endLon: anyDegrees,
   lengthKm: orUnknown(amount),
   widthM: orUnknown(amount),
   deaths: orUnknown(count),
@@ -55,8 +55,8 @@ export const shapeRow = v.object({
 export const outbreakRow = v.object({
   id: text,
   name: text,
-  from: instantSchema,
-  to: instantSchema,
+  from: instant,
+  to: instant,
   regions: words(v.string()),
   firstDay: day,
   lastDay: day,

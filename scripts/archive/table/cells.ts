@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { HOUR_MS, MINUTE_MS } from '../../../src/utils/time/durations';
 
-type Cell<T> = v.GenericSchema<unknown, T>;
+export type Cell<T> = v.GenericSchema<string, T>;
 
 const NUMERAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
@@ -20,20 +20,22 @@ export const clockMs: Cell<number> = v.pipe(
   v.transform(hhmm => Math.floor(hhmm / 100) * HOUR_MS + (hhmm % 100) * MINUTE_MS),
 );
 
-/** Null for a blank cell, or for one of the agency's codes for "not known". */
-export function orUnknown<T>(cell: Cell<T>, ...codes: string[]): Cell<T | null> {
+/** Null for a blank cell, or for the agency's code for "not known", which an export may spell "-999.0". */
+export function orUnknown<T>(cell: Cell<T>, code?: number | 'unknown'): Cell<T | null> {
   return v.pipe(
     v.string(),
-    v.transform((text): unknown => (text === '' || codes.includes(text) ? null : text)),
+    v.transform(text => (text === '' || Number(text) === code || text.toLowerCase() === code ? null : text)),
     v.nullable(cell),
   );
 }
 
-/** What the table gives for the cell's text. Any other text makes the row unusable. */
+/** What the table gives for the cell's text, in any case. Other text makes the row unusable. */
 export function coded<T>(table: Record<string, T>): Cell<T> {
+  const values = new Map(Object.entries(table).map(([code, value]) => [code.toUpperCase(), value]));
   return v.pipe(
     v.string(),
-    v.check(code => Object.hasOwn(table, code)),
-    v.transform(code => table[code] as T),
+    v.toUpperCase(),
+    v.check(code => values.has(code)),
+    v.transform(code => values.get(code) as T),
   );
 }

@@ -16,6 +16,8 @@ const read = text =>
 
 test.each([
   ['a byte order mark and Windows line ends', '\uFEFFtown,hurt\r\nElie,2\r\n'],
+  ['mixed line ends', 'town,hurt\r\n\r\nElie,2\n,\r\n'],
+  ['semicolons and capitals', 'Town;HURT\nElie;2'],
   ['other columns, in another order', 'hurt,animals,town\n2,9,Elie'],
   ['quotes, padding and empty rows', '"town", hurt \n\n"Elie", 2.0 \n,\n'],
 ])('reads a file with %s', (_case, text) => expect(read(text)).toEqual([{ town: 'Elie', hurt: 2 }]));
@@ -36,6 +38,7 @@ test('names a zipped file that was cut short', () => {
 test.each([
   [{ slat: '0.0' }, 'slat is "0.0"'],
   [{ slon: 97.6 }, 'slon is "97.6"'],
+  [{ elat: '35.3 N' }, 'elat is "35.3 N"'],
   [{ mag: 6 }, 'mag is "6"'],
   [{ fat: -1 }, 'fat is "-1"'],
   [{ time: '16:75:00' }, 'time is "16:75:00"'],

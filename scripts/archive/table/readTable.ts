@@ -1,23 +1,26 @@
-import Papa from 'papaparse';
 import * as v from 'valibot';
 import type { Tally } from '../Tally';
+import { readGrid } from './readGrid';
 import type { SourceFile } from './sourceFile';
 
 /** A few bad rows are the agency's slips. More mean that the format has changed. */
 const MAX_UNUSABLE = { rows: 20, share: 0.05 };
 
-export type Cells = Record<string, string | undefined>;
+type Cells = Record<string, string | undefined>;
 
 /** An object schema, piped or not, whose keys are the columns that a file must have. */
 type RowSchema<Row> = v.GenericSchema<unknown, Row> & { entries: v.ObjectEntries };
 
-export function readGrid({ name, text }: SourceFile): { header: string[]; records: string[][] } {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: ',', skipEmptyLines: 'greedy' });
-  const [error] = errors;
-  if (error !== undefined) throw new Error(`${name}: row ${(error.row ?? 0) + 1}: ${error.message}`);
-  const [header, ...records] = data;
-  if (header === undefined) throw new Error(`${name}: the file is empty`);
-  return { header: header.map(column => column.trim()), records };
+function findColumns(
+  file: SourceFile,
+  header: string[],
+  columns: string[],
+): { column: string; index: number }[] {
+  return columns.map(column => {
+    const index = header.findIndex(title => title.toLowerCase() === column.toLowerCase());
+    if (index < 0) throw new Error(`${file.name}: no column "${column}" in the first row`);
+    return { column, index };
+  });
 }
 
 function describeIssue(issue: v.BaseIssue<unknown>, cells: Cells): string {
@@ -35,12 +38,7 @@ export function readTable<Row>(
   isWanted: (cells: Cells) => boolean = () => true,
 ): Row[] {
   const { header, records } = readGrid(file);
-  const columns = Object.keys(schema.entries).map(column => ({ column, index: header.indexOf(column) }));
-  const absent = columns.find(({ index }) => index < 0);
-  if (absent) throw new Error(`${file.name}: no column "${absent.column}" in the comma-separated first row`);
-  if ((records.at(-1) ?? header).length < header.length)
-    throw new Error(`${file.name}: the file is cut short`);
-
+  const columns = findColumns(file, header, Object.keys(schema.entries));
   const rows: Row[] = [];
   const problems: string[] = [];
   for (const [at, record] of records.entries()) {

@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import type { ServerOptions } from 'vite';
 import { archiveSourceSetting } from './archive/archiveSource';
 import { runCommand } from './assets/command';
+import { GROUP_NAMES } from './assets/groups';
 import { stampPath } from './assets/writeAssets';
 
 const MAX_PORT = 65535;
@@ -28,7 +29,7 @@ async function buildAssets(...args: string[]): Promise<boolean> {
 runCommand(async () => {
   const options = serverOptions();
   const [hasOtherAssets] = await Promise.all([
-    buildAssets('cities', 'map', 'glance'),
+    buildAssets(...GROUP_NAMES.filter(name => name !== 'archive')),
     buildAssets('archive', '--no-download'),
   ]);
   // The last good archive serves if a new one could not be built.

@@ -116,7 +116,7 @@ test('the story on Home opens in full in Explorer, with the same total', async (
   await page.goto(`/home?${at(moore)}&scenario=quiet`);
   const card = page.getByTestId('history-card');
   await expect(card).toContainText(`${count}within 31 mi since 1950`);
-  await expect(card).toContainText('On this day · May 3, 1999');
+  await expect(card).toContainText('On this dayMay 3, 1999');
 
   await card.click();
 

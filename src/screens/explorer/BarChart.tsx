@@ -27,7 +27,9 @@ export function BarChart({ label, bars, height }: Props): ReactNode {
   const most = Math.max(1, ...bars.map(bar => bar.count));
   const spoken = bars.map(({ name, count }) => t('story:bar', { period: name, value: format.number(count) }));
   const brief = (count: number): string =>
-    count < 1000 ? format.number(count) : t('story:thousands', { value: format.number(count / 1000) });
+    count < 1000
+      ? format.number(count)
+      : t('story:thousands', { value: format.number(count / 1000, count < 2000 ? 1 : 0) });
 
   return (
     <View

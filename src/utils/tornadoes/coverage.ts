@@ -5,7 +5,7 @@ import type { ArchiveManifest } from './archiveManifest';
 import { TORNADO_SOURCES, type TornadoRecord, type TornadoSource } from './tornado';
 import type { TornadoQuery } from './tornadoQuery';
 
-export const FIRST_YEAR: Record<Country, number> = { US: 1950, CA: 1980 };
+export const FIRST_YEAR = 1950;
 
 const SOURCES: Record<Country, TornadoSource[]> = { US: ['spc', 'ncei'], CA: ['eccc', 'ntp'] };
 

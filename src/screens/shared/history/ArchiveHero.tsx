@@ -67,7 +67,7 @@ export function ArchiveHero(): ReactNode {
             {wording.t(isNotableOnly(manifest) ? 'story:heroNotable' : 'story:hero', {
               tornadoes: tornadoCount(wording, continent.trackCount),
               level: CONTINENT_MIN_LEVEL,
-              year: FIRST_YEAR.US,
+              year: FIRST_YEAR,
             })}
           </Text>
         </>

@@ -29,7 +29,7 @@ export function HistoryCard({ place: { lat, lon, timeZone } }: { place: Locality
 
   const { matches, countries } = search;
   const radius = format.distance(query.near.radiusKm).text;
-  const year = FIRST_YEAR[countries.includes('US') ? 'US' : 'CA'];
+  const touchesCanada = countries.includes('CA');
   return (
     <Card
       look="sky"
@@ -39,7 +39,7 @@ export function HistoryCard({ place: { lat, lon, timeZone } }: { place: Locality
     >
       <Row gap="lg">
         <HistoryDisc matches={matches} near={query.near} />
-        <Fill style={styles.facts}>
+        <Fill style={styles.heading}>
           <Row>
             <Fill>
               <Text variant="overline" color="textSecondary">
@@ -51,15 +51,15 @@ export function HistoryCard({ place: { lat, lon, timeZone } }: { place: Locality
           <Row wrap gap="xs" style={styles.total}>
             <Text variant="stat">{format.number(matches.count)}</Text>
             <Text variant="footnote" color="textSecondary">
-              {t('story:withinSince', { radius, year })}
+              {t(touchesCanada ? 'story:within' : 'story:withinSince', { radius, year: FIRST_YEAR })}
             </Text>
           </Row>
-          <HistoryFacts search={search} timeZone={timeZone} />
         </Fill>
       </Row>
+      <HistoryFacts search={search} timeZone={timeZone} />
       <Text variant="caption" color="textSecondary">
         {recordsEnd(wording, search)}
-        {countries.includes('CA') && `\n${t('tornadoes:incomplete')}. ${t('story:coverage.canadianGaps')}`}
+        {touchesCanada && `\n${t('tornadoes:incomplete')}. ${t('story:coverage.canadianGaps')}`}
       </Text>
     </Card>
   );
@@ -67,6 +67,6 @@ export function HistoryCard({ place: { lat, lon, timeZone } }: { place: Locality
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  facts: { gap: spacing.xs },
+  heading: { gap: spacing.xs },
   total: { alignItems: 'baseline', rowGap: 0 },
 });

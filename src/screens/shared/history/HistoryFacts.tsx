@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { joinFacts } from '../../../utils/i18n/wording';
 import { distanceAway } from '../../../utils/tornadoes/distanceAway';
 import type { TornadoRecord } from '../../../utils/tornadoes/tornado';
 import { Fill } from '../components/Fill';
@@ -9,23 +11,17 @@ import { useWording } from '../hooks/useWording';
 import type { ArchiveSearch } from './useArchiveSearch';
 import { usePlaceStory } from './usePlaceStory';
 
-interface FactProps {
-  label: string;
-  tornado: TornadoRecord;
-  /** Its date, unless set. */
-  value?: string;
-}
-
-function Fact({ label, tornado, value }: FactProps): ReactNode {
+function Fact({ label, tornado }: { label: string; tornado: TornadoRecord }): ReactNode {
   const { format } = useWording();
   return (
     <Row>
       <RatingBadge rating={tornado.rating} scale="small" />
       <Fill>
         <Text variant="footnote" color="textSecondary">
-          {label} · <Text variant="label">{value ?? format.date(tornado.startTimeMs, tornado.timeZone)}</Text>
+          {label}
         </Text>
       </Fill>
+      <Text variant="label">{format.date(tornado.startTimeMs, tornado.timeZone)}</Text>
     </Row>
   );
 }
@@ -38,15 +34,16 @@ export function HistoryFacts({ search, timeZone }: { search: ArchiveSearch; time
   if (story === null) return null;
   const { strongest, closest, latest, onThisDay } = story;
   return (
-    <>
+    <View style={styles.facts}>
       {strongest && <Fact label={t('story:strongest')} tornado={strongest} />}
       <Fact
-        label={t('story:closest')}
+        label={joinFacts(t('story:closest'), distanceAway(wording, closest.distanceKm))}
         tornado={closest.tornado}
-        value={distanceAway(wording, closest.distanceKm)}
       />
       <Fact label={t('story:latest')} tornado={latest} />
       {onThisDay[0] && <Fact label={t('story:onThisDay')} tornado={onThisDay[0]} />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ facts: { gap: 6 } });

@@ -4,8 +4,8 @@ import { SQUARE_SIZE, type Sketch } from '../../../utils/tornadoes/sketch';
 import { ratingColors, ratingLineColor } from '../theme/ratingColors';
 import { useTheme } from '../theme/theme';
 
-/** Lines are this much of their width on the map. */
-const LINE_SHARE = 0.62;
+/** Lines are this much of their width on the map, but never so thin or faint that they vanish. */
+const LINE = { share: 0.62, minWidth: 0.8, minOpacity: 0.6 };
 
 export function TrackThumbnail({ sketch, size }: { sketch: Sketch; size: number }): ReactNode {
   const { scheme } = useTheme();
@@ -19,8 +19,8 @@ export function TrackThumbnail({ sketch, size }: { sketch: Sketch; size: number 
             d={d}
             fill="none"
             stroke={ratingLineColor(level, scheme)}
-            strokeOpacity={line.lineOpacity}
-            strokeWidth={(line.lineWidth * LINE_SHARE * SQUARE_SIZE) / size}
+            strokeOpacity={Math.max(line.lineOpacity, LINE.minOpacity)}
+            strokeWidth={(Math.max(line.lineWidth * LINE.share, LINE.minWidth) * SQUARE_SIZE) / size}
             strokeLinecap="round"
             strokeLinejoin="round"
           />

@@ -1,5 +1,6 @@
 export const story = {
   cardTitle: 'Tornado history here',
+  within: 'on record within {{radius}}',
   withinSince: 'within {{radius}} since {{year}}',
   closest: 'Closest',
   strongest: 'Strongest',
@@ -21,7 +22,7 @@ export const story = {
     notableTotal: 'Counts $t(tornadoes:notableOnly)',
     partialOutbreak_one: '{{count}} of this outbreak’s {{total}} tornadoes is on hand.',
     partialOutbreak_other: '{{count}} of this outbreak’s {{total}} tornadoes are on hand.',
-    canadianGaps: 'Canada: none before 1980 or in 2010–2016',
+    canadianGaps: 'Canada’s gaps: before 1980, and 2010–2016',
     outsideTitle: 'No records for this area',
     outsideDetail: 'It lies outside the U.S. and Canada.',
     recordsEnd: 'Records end {{date}}',

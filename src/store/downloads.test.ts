@@ -9,7 +9,6 @@ import {
   removeDownload,
   startDownload,
 } from './downloadThunks';
-import { rootReducer } from './rootReducer';
 
 const { id } = warnedTornado;
 const old = tornado({ startTimeMs: Date.parse('1974-04-03T20:30Z'), rating: 'F5' });

@@ -8,6 +8,7 @@ import { Meter } from '../shared/components/Meter';
 import { Text } from '../shared/components/Text';
 import { useWording } from '../shared/hooks/useWording';
 import { radius, spacing, themedStyles } from '../shared/theme/theme';
+import { leadText } from './eventWords';
 
 interface Props {
   event: TornadoRecord;
@@ -23,7 +24,7 @@ export function LeadTimeCard({ event, passage, warnings }: Props): ReactNode {
   return (
     <View testID="lead-time" style={styles.card}>
       <View>
-        <Text variant="title">{t(`event:lead.headline.${lead.status}`, { minutes: lead.minutes })}</Text>
+        <Text variant="title">{leadText(t, lead, 'headline')}</Text>
         <Text variant="footnote" color="textSecondary">
           {t('event:lead.atTouchdown')}
         </Text>

@@ -16,6 +16,7 @@ import { Text } from '../shared/components/Text';
 import { useLoaded } from '../shared/hooks/useLoaded';
 import { useWording } from '../shared/hooks/useWording';
 import { useServices } from '../shared/services';
+import { leadText } from './eventWords';
 import { Section } from './Section';
 
 interface Props {
@@ -56,9 +57,7 @@ export function TownList({ eventId, passage, warnings }: Props): ReactNode {
                 }
               >
                 <Row gap="xs">
-                  <Text variant="label">
-                    {t(`event:lead.town.${lead.status}`, { minutes: lead.minutes })}
-                  </Text>
+                  <Text variant="label">{leadText(t, lead, 'town')}</Text>
                   <Icon name="chevron-right" size={20} />
                 </Row>
               </ListRow>

@@ -1,4 +1,4 @@
-import { boundsOf } from '../../utils/geo/bounds';
+import { boundsAround, boundsOf } from '../../utils/geo/bounds';
 import { distanceKm, distanceToPathKm } from '../../utils/geo/distance';
 import { toPosition, type Bounds, type Position } from '../../utils/geo/point';
 import type { Wording } from '../../utils/i18n/wording';
@@ -14,6 +14,9 @@ import { endMarkers, peakMarkers } from './eventMarkers';
 
 const TRACED_SHARE = 0.85;
 const MARGIN_SHARE = { side: 0.12, bottom: 0.45 };
+
+/** A touchdown or a short line has no detail to zoom in on, so the map shows where it was instead. */
+const SURROUNDINGS_KM = 10;
 
 function extentKm(positions: Position[]): number {
   const [west, south, east, north] = boundsOf(positions);
@@ -37,8 +40,10 @@ export function eventScene(wording: Wording, event: TornadoEvent, scheme: Scheme
   const framed = places
     .map(({ point }) => point)
     .filter(point => distanceToPathKm(point, line) <= SEARCH_RADIUS_KM.standard);
+  const shown = [...line, ...damage, ...framed.map(toPosition)];
+  const isSpeck = damage.length === 0 && extentKm(shown) < SURROUNDINGS_KM / 2;
   return {
-    frame: withMargins(boundsOf([...line, ...damage, ...framed.map(toPosition)])),
+    frame: isSpeck ? boundsAround(event.start, SURROUNDINGS_KM) : withMargins(boundsOf(shown)),
     footprint,
     path: isTraced ? undefined : { line, color: ratingLineColor(ratingLevel(event.rating), scheme) },
     markers: [...peakMarkers(wording, event, scheme), ...endMarkers(wording, event), ...places],

@@ -1,8 +1,10 @@
 import type { Share } from '../../api/ports';
 import type { Point } from '../../utils/geo/point';
 import { appLink } from '../../utils/glance/appLink';
+import type { Translate } from '../../utils/i18n/createI18n';
 import { joinFacts, type Wording } from '../../utils/i18n/wording';
 import { recordedGroundTimeMs } from '../../utils/replay/groundTime';
+import type { LeadTime } from '../../utils/replay/warnings/leadTime';
 import type { Rating, RatingLevel } from '../../utils/tornadoes/rating';
 import type { TornadoRecord } from '../../utils/tornadoes/tornado';
 import { tornadoTitle } from '../../utils/tornadoes/tornadoTitle';
@@ -40,6 +42,12 @@ export function coordinates({ t, format }: Wording, { lat, lon }: Point): string
       degrees: format.number(Math.abs(lon), 3),
     }),
   ].join(', ');
+}
+
+export function leadText(t: Translate, lead: LeadTime, form: 'headline' | 'town'): string {
+  return lead.status === 'unwarned'
+    ? t(`event:lead.${form}.unwarned`)
+    : t(`event:lead.${form}.${lead.status}`, { minutes: lead.minutes });
 }
 
 export function shareContent({ t, format }: Wording, record: TornadoRecord): Parameters<Share['share']>[0] {

@@ -9,7 +9,7 @@ import { SEARCH_MARGIN_MS } from './warningSearch';
 
 export type LeadTime =
   /** `atLeast`: the cover reaches back beyond the warnings that were looked up. */
-  { status: 'warned' | 'atLeast' | 'late'; minutes: number } | { status: 'unwarned'; minutes?: undefined };
+  { status: 'warned' | 'atLeast' | 'late'; minutes: number } | { status: 'unwarned' };
 
 export interface Arrival {
   point: Point;

@@ -49,9 +49,9 @@ test('names a city first, its suburb once there is room, and every place in the 
   ]);
 });
 
-test.each(['page', 'detail', 'labels'])(
+test.each(['map/page', 'basemap/detail', 'basemap/labels'])(
   'the built %s is ASCII, which Hermes stores at half the size',
   async name => {
-    expect((await builtAssets.read(`map/${name}`)).match(/[\u0080-\uffff]/)?.[0]).toBeUndefined();
+    expect((await builtAssets.read(name)).match(/[\u0080-\uffff]/)?.[0]).toBeUndefined();
   },
 );

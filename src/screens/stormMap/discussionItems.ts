@@ -22,7 +22,7 @@ function discussionItem(
       t('alerts:until', { time: dayAndTime(wording, expiresAtMs, nowMs, place.timeZone) }),
     ),
     paragraphs: [text ?? t('stormMap:discussions.noText')],
-    area: { id, area, fill, fillOpacity: 0.05, stroke, width: 1.25, dash: [2, 3], badge },
+    area: { id, area, fill, fillOpacity: 0.05, stroke, width: 1.25, badge },
   };
 }
 

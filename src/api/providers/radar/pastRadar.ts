@@ -21,10 +21,6 @@ export function hasPastRadar({
   return isInLower48 && isTimeKnown && PRODUCTS.some(({ sinceMs }) => startTimeMs >= sinceMs);
 }
 
-export function pastRadarFrameMs(timeMs: number): number {
-  return Math.floor(timeMs / PAST_RADAR_STEP_MS) * PAST_RADAR_STEP_MS;
-}
-
 /** The tile templates that may hold a frame, in the order to try them. */
 export function pastRadarAddresses({ address }: TileLayer, frameMs: number): string[] {
   const time = new Date(frameMs).toISOString().replace(/\D/g, '').slice(0, 'YYYYMMDDHHMM'.length);

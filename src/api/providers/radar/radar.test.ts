@@ -3,7 +3,7 @@ import { tornado } from '../../../../test/fixtures/tornadoes';
 import { ONLINE_TILES } from '../tiles/onlineTiles';
 import { liveRadarAddress } from './liveRadar';
 import { parseRadarTimes } from './parseRadarTimes';
-import { hasPastRadar, pastRadarAddresses, pastRadarFrameMs } from './pastRadar';
+import { hasPastRadar, pastRadarAddresses } from './pastRadar';
 
 const dimension = times => `<Layer><Dimension name="time" units="ISO8601">${times}</Dimension></Layer>`;
 const clockTimes = xml => parseRadarTimes(xml).map(timeMs => new Date(timeMs).toISOString().slice(11, 19));
@@ -59,14 +59,14 @@ describe('live radar', () => {
 
 describe('past radar', () => {
   const layersAt = iso =>
-    pastRadarAddresses(ONLINE_TILES.pastRadar, pastRadarFrameMs(Date.parse(iso))).map(
+    pastRadarAddresses(ONLINE_TILES.pastRadar, Date.parse(iso)).map(
       address => address.match(/USCOMP-([^/]+)/)[1],
     );
 
   test.each([
-    ['2013-05-20T20:19:59Z', ['N0Q-201305202015', 'N0R-201305202015']],
-    ['2010-11-13T16:24:00Z', ['N0R-201011131620']],
-    ['1994-12-31T23:59:00Z', []],
+    ['2013-05-20T20:15:00Z', ['N0Q-201305202015', 'N0R-201305202015']],
+    ['2010-11-13T16:20:00Z', ['N0R-201011131620']],
+    ['1994-12-31T23:55:00Z', []],
   ])('at %s tries %j', (iso, layers) => {
     expect(layersAt(iso)).toEqual(layers);
   });

@@ -16,7 +16,7 @@ interface Props {
 }
 
 async function readBasemap(assets: Assets): Promise<PageInput['basemap']> {
-  const [detail, labels] = await Promise.all([assets.read('map/detail'), assets.read('map/labels')]);
+  const [detail, labels] = await Promise.all([assets.read('basemap/detail'), assets.read('basemap/labels')]);
   return { detail, labels };
 }
 

@@ -1,9 +1,5 @@
 import { useState } from 'react';
-import {
-  PAST_RADAR_STEP_MS,
-  pastRadarAddresses,
-  pastRadarFrameMs,
-} from '../../../api/providers/radar/pastRadar';
+import { PAST_RADAR_STEP_MS, pastRadarAddresses } from '../../../api/providers/radar/pastRadar';
 import { useServices } from '../services';
 import type { MapRadar, TileStatus } from './protocol';
 
@@ -16,8 +12,11 @@ interface PastRadar {
   isMissing: boolean;
 }
 
-/** The archived radar frame for a moment, with the next one loading behind it. Null shows none. */
-export function usePastRadar(timeMs: number | null): PastRadar {
+/**
+ * The archived radar frame for a moment, with the next one loading behind it. Null shows none.
+ * A fast clock, at `msPerSecond` of its own time, skips frames so that each has a second to load.
+ */
+export function usePastRadar(timeMs: number | null, msPerSecond: number): PastRadar {
   const { pastRadar } = useServices().tiles;
   const [status, onTileStatus] = useState<TileStatus>({});
   if (timeMs === null) return { radar: undefined, onTileStatus, frameTimeMs: null, isMissing: false };
@@ -27,9 +26,10 @@ export function usePastRadar(timeMs: number | null): PastRadar {
   const triedFor = (frameMs: number): string[] =>
     pastRadarAddresses(pastRadar, frameMs).filter((_, index, all) => !all.slice(0, index).some(isUsable));
 
-  const frameTimeMs = pastRadarFrameMs(timeMs);
+  const stepMs = Math.max(1, Math.ceil(msPerSecond / PAST_RADAR_STEP_MS)) * PAST_RADAR_STEP_MS;
+  const frameTimeMs = Math.floor(timeMs / stepMs) * stepMs;
   const current = triedFor(frameTimeMs);
   const shown = current.findIndex(isUsable);
-  const frames = [...current, ...triedFor(frameTimeMs + PAST_RADAR_STEP_MS)];
+  const frames = [...current, ...triedFor(frameTimeMs + stepMs)];
   return { radar: { ...pastRadar, frames, shown }, onTileStatus, frameTimeMs, isMissing: shown === -1 };
 }

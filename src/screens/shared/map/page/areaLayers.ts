@@ -46,7 +46,7 @@ export function areaLayers(source: string): Drawing['layers'] {
         paint: {
           'line-color': '#0B1118',
           'line-opacity': unlessHidden(0.6),
-          'line-width': ['+', ['get', 'width'], 1.5],
+          'line-width': ['+', ['get', 'width'], 1.25],
         },
       },
       {

@@ -17,7 +17,7 @@ export function badgeFeature(
   pressId?: string,
 ): Feature {
   const length = text.length * LETTER_WIDTH_PX;
-  const icon = sprite(map, `pill ${fill} ${length}`, [length + HEIGHT_PX, HEIGHT_PX], context =>
+  const icon = sprite(map, `pill ${fill} ${length}`, [length + HEIGHT_PX + 2, HEIGHT_PX + 2], context =>
     paintStroke(context, `M${-length / 2} 0h${length}`, HEIGHT_PX, fill),
   );
   return pointFeature(position, { kind: 'badge', text, ink, icon, pressId });
@@ -32,7 +32,9 @@ export function badgeLayer(source: string): LayerSpecification {
     layout: {
       'icon-image': ['get', 'icon'],
       'icon-text-fit': 'both',
-      'icon-text-fit-padding': [3, 9, 4, 9],
+      'icon-text-fit-padding': [4, 10, 5, 10],
+      'icon-allow-overlap': true,
+      'text-allow-overlap': true,
       'text-field': ['get', 'text'],
       'text-font': FONTS.strong,
       'text-size': 11,

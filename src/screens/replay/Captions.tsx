@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '../shared/components/Text';
 import { spacing, themedStyles } from '../shared/theme/theme';
+import { CompactText } from './CompactText';
 
 export function Captions({ lines }: { lines: string[] }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.plate}>
       {lines.map(line => (
-        <Text key={line} variant="caption" maxFontSizeMultiplier={1.3} style={styles.line}>
+        <CompactText key={line} style={styles.line} color="text">
           {line}
-        </Text>
+        </CompactText>
       ))}
     </View>
   );

@@ -4,7 +4,7 @@ import { BackButton } from '../shared/components/BackButton';
 import { Fill } from '../shared/components/Fill';
 import { RatingBadge } from '../shared/components/RatingBadge';
 import { Row } from '../shared/components/Row';
-import { Text } from '../shared/components/Text';
+import { CompactText } from './CompactText';
 
 interface Props {
   title: string;
@@ -14,18 +14,18 @@ interface Props {
 
 export function ReplayHeader({ title, rating, date, children }: PropsWithChildren<Props>): ReactNode {
   return (
-    <Row gap="md">
+    <Row>
       <BackButton />
       <Fill>
-        <Text variant="headline" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <CompactText variant="headline" role="heading" numberOfLines={2} color="text">
           {title}
-        </Text>
+        </CompactText>
         <Row gap="xs">
           <RatingBadge rating={rating} scale="small" />
           <Fill>
-            <Text variant="footnote" maxFontSizeMultiplier={1.3}>
+            <CompactText variant="footnote" color="text">
               {date}
-            </Text>
+            </CompactText>
           </Fill>
         </Row>
       </Fill>

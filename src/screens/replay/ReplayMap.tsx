@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TornadoRecord } from '../../utils/tornadoes/tornado';
 import { Chip } from '../shared/components/Chip';
@@ -36,13 +37,15 @@ export function ReplayMap({
   const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isFocused = useIsFocused();
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
   const isFlat = !scene.replay?.flyover;
-  const radar = useRadarToggle(isFlat ? leadEvent : null, player.timeMs);
+  const radar = useRadarToggle(isFlat ? leadEvent : null, player);
 
   return (
     <ThemeProvider scheme={isFlat ? scheme : 'dark'}>
+      {!isFlat && isFocused && <StatusBar barStyle="light-content" />}
       <View style={styles.underPanel}>
         <MapView
           {...scene}

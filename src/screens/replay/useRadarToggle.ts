@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { hasPastRadar } from '../../api/providers/radar/pastRadar';
+import { SECOND_MS } from '../../utils/time/durations';
 import type { TornadoRecord } from '../../utils/tornadoes/tornado';
 import { useWording } from '../shared/hooks/useWording';
 import { usePastRadar } from '../shared/map/usePastRadar';
+import type { Player } from './player/usePlayer';
 
 interface RadarToggle {
   isOffered: boolean;
@@ -14,11 +16,17 @@ interface RadarToggle {
 }
 
 /** Archived radar under a replay: off until asked for, and offered only where it is on record. */
-export function useRadarToggle(event: TornadoRecord | null, timeMs: number): RadarToggle {
+export function useRadarToggle(
+  event: TornadoRecord | null,
+  { timeMs, isPlaying, playback }: Player,
+): RadarToggle {
   const { t, format } = useWording();
   const [isOn, setIsOn] = useState(false);
   const isOffered = event !== null && hasPastRadar(event);
-  const { frameTimeMs, isMissing, ...mapProps } = usePastRadar(isOffered && isOn ? timeMs : null);
+  const { frameTimeMs, isMissing, ...mapProps } = usePastRadar(
+    isOffered && isOn ? timeMs : null,
+    isPlaying ? playback.speed * SECOND_MS : 0,
+  );
   const time = event && frameTimeMs !== null && format.time(frameTimeMs, event.timeZone);
   return {
     isOffered,

@@ -35,7 +35,7 @@ export function funnelAt(recordedWidthM: number | null, life: number): Funnel {
     scaleM: 2400 + widthM,
     footRadius: 0.008 + 0.008 * vigour + 0.36 * bulk ** 1.3,
     flare: 0.09 + 0.4 * Math.sqrt(bulk),
-    reach: 0.6 + 0.4 * ease(0, 0.04, life),
+    reach: 0.45 + 0.55 * ease(0, 0.05, life),
     sway: 0.02 + 0.08 * (1 - bulk) ** 3 + 0.1 * roping,
     vigour,
   };

@@ -5,7 +5,7 @@ import type { Timeline } from './timeline';
 /** Multiples of real time, slowest first. */
 export const SPEEDS = {
   tornado: [1, 2, 5, 10, 30],
-  outbreak: [30, 100, 300, 1000, 3000],
+  outbreak: [100, 300, 1000, 3000],
 } as const;
 
 const LONGEST_OPENING_MS = 2 * MINUTE_MS;

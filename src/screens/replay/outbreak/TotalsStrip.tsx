@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { RunningTotals } from '../../../utils/replay/outbreakProgress';
 import { Row } from '../../shared/components/Row';
-import { Text } from '../../shared/components/Text';
 import { useWording } from '../../shared/hooks/useWording';
 import { radius, spacing, themedStyles } from '../../shared/theme/theme';
+import { CompactText } from '../CompactText';
 
 const SHOWN = ['onGround', 'fatalities', 'injuries'] as const;
 
@@ -15,12 +15,10 @@ export function TotalsStrip({ totals }: { totals: RunningTotals }): ReactNode {
     <Row testID="outbreak-totals" style={styles.strip}>
       {SHOWN.map(name => (
         <View key={name} accessible style={styles.total}>
-          <Text variant="headline" maxFontSizeMultiplier={1.3} style={styles.figure}>
+          <CompactText variant="headline" style={styles.figure} color="text">
             {format.number(totals[name])}
-          </Text>
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
-            {t(`replay:outbreak.${name}`)}
-          </Text>
+          </CompactText>
+          <CompactText>{t(`replay:outbreak.${name}`)}</CompactText>
         </View>
       ))}
     </Row>

@@ -1,10 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Panel } from '../../shared/components/Panel';
-import { Row } from '../../shared/components/Row';
 import { spacing } from '../../shared/theme/theme';
 import { PlayControls } from './PlayControls';
-import { Readout, type Figure } from './Readout';
+import { Readouts, type Figure } from './Readouts';
 import { Scrubber } from './Scrubber';
 import { TimelineKey, type KeyEntry } from './TimelineKey';
 import type { Player } from './usePlayer';
@@ -34,14 +33,10 @@ export function PlayerPanel({
   return (
     <Panel>
       <View style={styles.content}>
-        <Row spread>
-          <Readout {...clock} variant="display" />
-          <Readout {...progress} variant="stat" />
-        </Row>
-        <Scrubber player={player} spokenValue={spokenValue}>
-          {children}
+        <Readouts clock={clock} progress={progress} />
+        <Scrubber player={player} spokenValue={spokenValue} marks={children}>
+          <TimelineKey ends={ends} entries={legend} />
         </Scrubber>
-        <TimelineKey ends={ends} entries={legend} />
         <PlayControls player={player} />
       </View>
     </Panel>

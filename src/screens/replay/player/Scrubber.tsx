@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { clampFraction } from '../../../utils/replay/span';
 import { useWording } from '../../shared/hooks/useWording';
-import { radius, size, themedStyles } from '../../shared/theme/theme';
+import { radius, spacing, themedStyles } from '../../shared/theme/theme';
 import { sliderProps } from './sliderProps';
 import { useGlidingPlayhead } from './useGlidingPlayhead';
 import type { Player } from './usePlayer';
@@ -16,10 +16,12 @@ interface Props {
   player: Player;
   /** What a screen reader says of the playhead's place. */
   spokenValue: string;
+  /** Drawn under the track, to its scale. */
+  marks: ReactNode;
 }
 
-/** The timeline. Its children are drawn under the track, to the same scale. */
-export function Scrubber({ player, spokenValue, children }: PropsWithChildren<Props>): ReactNode {
+/** The timeline. Its children go at the foot, inside the area that a finger can drag. */
+export function Scrubber({ player, spokenValue, marks, children }: PropsWithChildren<Props>): ReactNode {
   const { t } = useWording();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
@@ -52,8 +54,13 @@ export function Scrubber({ player, spokenValue, children }: PropsWithChildren<Pr
         <View style={styles.track}>
           <Animated.View style={[styles.played, atPlayhead]} />
         </View>
+        <View style={styles.room}>
+          <View>
+            {marks}
+            <Animated.View style={[styles.needle, atPlayhead]} />
+          </View>
+        </View>
         {children}
-        <Animated.View style={[styles.needle, atPlayhead]} />
         <Animated.View style={[styles.thumb, atPlayhead]} />
       </View>
     </GestureDetector>
@@ -61,10 +68,12 @@ export function Scrubber({ player, spokenValue, children }: PropsWithChildren<Pr
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  target: { minHeight: size.touchTarget, paddingTop: (THUMB - TRACK) / 2, gap: TRACK, cursor: 'pointer' },
+  target: { paddingTop: (THUMB - TRACK) / 2, cursor: 'pointer' },
+  // Kept free, so that the track does not move when the warnings arrive.
+  room: { minHeight: spacing.lg, marginTop: spacing.sm, marginBottom: spacing.xs },
   track: { height: TRACK, borderRadius: radius.pill, backgroundColor: colors.meterTrack, overflow: 'hidden' },
   played: { height: TRACK, left: '-100%', backgroundColor: colors.accent },
-  needle: { position: 'absolute', top: THUMB, bottom: 0, left: -0.5, width: 1, backgroundColor: colors.text },
+  needle: { position: 'absolute', top: 0, bottom: 0, left: -0.5, width: 1, backgroundColor: colors.text },
   thumb: {
     position: 'absolute',
     top: 0,

@@ -1,36 +1,28 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../shared/components/Row';
-import { Text } from '../../shared/components/Text';
 import { radius, size, spacing } from '../../shared/theme/theme';
+import { CompactText } from '../CompactText';
 
 export interface KeyEntry {
   label: string;
   color: string;
 }
 
-function SmallPrint({ children }: { children: string }): ReactNode {
-  return (
-    <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
-      {children}
-    </Text>
-  );
-}
-
 /** The timeline's first and last time, and between them what the replay's colours mean. */
 export function TimelineKey({ ends, entries }: { ends: [string, string]; entries: KeyEntry[] }): ReactNode {
   return (
     <Row style={styles.line}>
-      <SmallPrint>{ends[0]}</SmallPrint>
+      <CompactText>{ends[0]}</CompactText>
       <Row wrap style={styles.entries}>
         {entries.map(({ label, color }) => (
           <Row key={label} gap="xs">
             <View style={[styles.swatch, { backgroundColor: color }]} />
-            <SmallPrint>{label}</SmallPrint>
+            <CompactText>{label}</CompactText>
           </Row>
         ))}
       </Row>
-      <SmallPrint>{ends[1]}</SmallPrint>
+      <CompactText>{ends[1]}</CompactText>
     </Row>
   );
 }

@@ -1,6 +1,6 @@
 import type { Wording } from '../../../utils/i18n/wording';
 import type { TornadoRecord } from '../../../utils/tornadoes/tornado';
-import type { Figure } from './Readout';
+import type { Figure } from './Readouts';
 
 export const NO_FIGURE = '–';
 

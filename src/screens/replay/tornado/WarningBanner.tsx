@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Translate } from '../../../utils/i18n/createI18n';
-import { joinFacts } from '../../../utils/i18n/wording';
 import type { HistoricWarning } from '../../../utils/replay/historicWarning';
 import { warningLevel } from '../../../utils/replay/warnings/warningLevel';
 import type { ReadingState } from '../../../utils/time/reading';
 import { Fill } from '../../shared/components/Fill';
 import { Icon } from '../../shared/components/Icon';
-import { Text } from '../../shared/components/Text';
 import { Touchable } from '../../shared/components/Touchable';
 import { useWording } from '../../shared/hooks/useWording';
 import { radius, size, spacing, themedStyles } from '../../shared/theme/theme';
 import { WARNING_LOOKS } from '../../shared/warnings/warningLooks';
+import { CompactText } from '../CompactText';
 
 interface Props {
   state: ReadingState<HistoricWarning[]>;
@@ -21,12 +20,12 @@ interface Props {
   onOpen: (warningId: string) => void;
 }
 
-function whyNone(t: Translate, state: Props['state']): string {
-  if (state.status === 'loading') return t('replay:warnings.loading');
-  if (state.status !== 'failed') return t('replay:warnings.noneOver');
+function whyNone(t: Translate, state: Props['state']): string[] {
+  if (state.status === 'loading') return [t('replay:warnings.loading')];
+  if (state.status !== 'failed') return [t('replay:warnings.noneOver')];
   return state.failure.kind === 'notCovered'
-    ? t('warnings:notOnRecord.title')
-    : joinFacts(t('warnings:notLoaded'), t(`common:failure.${state.failure.kind}`));
+    ? [t('warnings:notOnRecord.title')]
+    : [t('warnings:notLoaded'), t(`common:failure.${state.failure.kind}`)];
 }
 
 /** Names the warning over the tornado, or says why it names none. */
@@ -38,9 +37,11 @@ export function WarningBanner({ state, warning, timeZone, onOpen }: Props): Reac
       <View style={[styles.banner, styles.quiet]}>
         <Icon name="history" size={20} />
         <Fill>
-          <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.3}>
-            {whyNone(t, state)}
-          </Text>
+          {whyNone(t, state).map(line => (
+            <CompactText key={line} variant="footnote">
+              {line}
+            </CompactText>
+          ))}
         </Fill>
       </View>
     );
@@ -52,12 +53,12 @@ export function WarningBanner({ state, warning, timeZone, onOpen }: Props): Reac
     <Touchable onPress={() => onOpen(warning.id)} style={[styles.banner, { backgroundColor: badge }]}>
       <Icon name="history" color={onBadge} size={20} />
       <Fill>
-        <Text variant="bodyStrong" color={onBadge} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <CompactText variant="bodyStrong" color={onBadge} numberOfLines={1}>
           {t(`warnings:level.${level}`)}
-        </Text>
-        <Text variant="caption" color={onBadge} maxFontSizeMultiplier={1.3}>
+        </CompactText>
+        <CompactText color={onBadge}>
           {t('replay:warnings.archived', { time: format.time(warning.issuedMs, timeZone) })}
-        </Text>
+        </CompactText>
       </Fill>
       <Icon name="chevron-right" color={onBadge} size={20} />
     </Touchable>

@@ -4,13 +4,13 @@ import { isInForce } from '../../../utils/replay/warnings/inForce';
 import { Icon } from '../../shared/components/Icon';
 import { ModalSheet } from '../../shared/components/ModalSheet';
 import { Notice } from '../../shared/components/Notice';
-import { Text } from '../../shared/components/Text';
 import { Touchable } from '../../shared/components/Touchable';
 import type { LiveReading } from '../../shared/hooks/useFeed';
 import { useWording } from '../../shared/hooks/useWording';
 import { radius, spacing, themedStyles } from '../../shared/theme/theme';
 import { WarningsView } from '../../shared/warnings/WarningsView';
 import { WarningRow } from './WarningRow';
+import { CompactText } from '../CompactText';
 
 interface Props {
   reading: LiveReading<HistoricWarning[]>;
@@ -42,9 +42,7 @@ export function WarningsButton({ reading, timeMs, timeZone, onOpen }: Props): Re
     <>
       <Touchable onPress={() => setIsOpen(true)} style={styles.button}>
         <Icon name="format-list-bulleted" color="text" size={18} />
-        <Text variant="caption" maxFontSizeMultiplier={1.3}>
-          {t('replay:warnings.button')}
-        </Text>
+        <CompactText color="text">{t('replay:warnings.button')}</CompactText>
       </Touchable>
       {isOpen && (
         <ModalSheet title={t('replay:warnings.title')} onClose={() => setIsOpen(false)}>

@@ -10,7 +10,7 @@ import { useMapLook } from '../../shared/map/useMapLook';
 import { tokens } from '../../shared/theme/theme';
 import { warningArea } from '../../shared/warnings/warningLooks';
 
-const TRAIL_WIDTH = 4;
+const TRAIL_WIDTH = 4.5;
 
 export function useTornadoScene(
   event: TornadoEvent,
@@ -26,13 +26,11 @@ export function useTornadoScene(
       footprint: (isFlyover && event.footprintGeo) || undefined,
       replay: {
         tornadoes: [{ ...passage, id: event.id, color, trailWidth: TRAIL_WIDTH }],
-        warnings: [...warnings]
-          .sort(weakestFirst)
-          .map(warning => ({
-            ...warningArea(warning, t),
-            issuedMs: warning.issuedMs,
-            expiresMs: warning.expiresMs,
-          })),
+        warnings: [...warnings].sort(weakestFirst).map(warning => ({
+          ...warningArea(warning, t),
+          issuedMs: warning.issuedMs,
+          expiresMs: warning.expiresMs,
+        })),
         flyover: isFlyover
           ? { widthM: event.widthM, isNight: isNightAt(event.start, event.startTimeMs) }
           : null,

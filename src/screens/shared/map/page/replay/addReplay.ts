@@ -1,8 +1,9 @@
 import { timelineOf } from '../../../../../utils/replay/timeline';
 import type { Stage } from '../stage';
-import { addFields } from './fields';
+import { addCompass } from './compass';
 import { addFlatCamera } from './flatCamera';
 import { addFlyoverCamera } from './flyoverCamera';
+import { addGround } from './ground';
 import { currentMoment, type ReplayPart } from './moment';
 import { addPathAhead } from './pathAhead';
 import { addStorm } from './storm';
@@ -14,14 +15,19 @@ import { addWarningAreas } from './warningAreas';
 const PARTS = [
   addFlyoverCamera,
   addFlatCamera,
-  addFields,
   addWarningAreas,
   addPathAhead,
   addTrails,
   addTornadoMarkers,
   addTornadoPresses,
   addStorm,
+  addCompass,
 ];
+
+function addParts(stage: Stage): ReplayPart[] {
+  addGround(stage);
+  return PARTS.map(add => add(stage));
+}
 
 /** While a replay runs, each frame that is drawn sets up the next. A paused one draws nothing more. */
 export function addReplay(stage: Stage): void {
@@ -34,7 +40,7 @@ export function addReplay(stage: Stage): void {
     if (!state.replay || !state.playback) return;
     const moment = currentMoment(state.replay, timeline, state.playback);
     isRunning = state.playback.sinceMs !== null && moment.fraction < 1;
-    parts ??= PARTS.map(add => add(stage));
+    parts ??= addParts(stage);
     parts.forEach(show => show(moment));
     map.triggerRepaint();
   }

@@ -7,8 +7,8 @@ import type { Stage } from '../stage';
 import type { Moment, ReplayPart } from './moment';
 import { whenChanged } from './whenChanged';
 
-const MARGIN_PX = 40;
-const CLOSEST_ZOOM = 12;
+const MARGIN_PX = 24;
+const CLOSEST_ZOOM = 11;
 /** About one warning fills the screen. A path too long to fit at this zoom is followed instead. */
 const FOLLOWING_ZOOM = 8.2;
 const TOUCHDOWN_ZOOM = 9;

@@ -7,10 +7,10 @@ export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Shares of the height that nothing covers. */
 const FUNNEL_SHARE = 0.55;
-const FOOT_SHARE = 0.8;
+const FOOT_SHARE = 0.83;
 /** On a narrow screen the wall cloud must still fit. */
 const MAX_FUNNEL_SHARE_OF_WIDTH = 0.66;
-const MIN_CLEAR_PX = 160;
+const MIN_CLEAR_PX = 176;
 
 /** A section is a square of farmland, about a mile across on the Plains. */
 const SECTIONS_PER_WORLD = 20480;
@@ -29,9 +29,10 @@ export function composition({ state: { covered } }: Stage): { heightPx: number; 
   };
 }
 
-/** The uniforms that `VIEW_SHADER` declares. */
-export function viewUniforms(stage: Stage): object {
-  const { map } = stage;
+/** The uniforms that `VIEW_SHADER` declares. Null on the flat map. */
+export function viewUniforms(stage: Stage): object | null {
+  const { map, state } = stage;
+  if (!state.replay?.flyover) return null;
   const { heightPx, footYPx } = composition(stage);
   const pixelRatio = map.getCanvas().height / window.innerHeight;
   const { x, y } = MercatorCoordinate.fromLngLat(map.getCenter());
@@ -40,6 +41,7 @@ export function viewUniforms(stage: Stage): object {
     heightPx: heightPx * pixelRatio,
     horizon: 1 / Math.tan(PITCH_DEG * RADIANS_PER_DEGREE),
     bearing: map.getBearing() * RADIANS_PER_DEGREE,
+    daylight: state.replay.flyover.isNight ? 0 : 1,
     footSections: [x, 1 - y].map(share => (share * SECTIONS_PER_WORLD) % SECTIONS_PER_REPEAT),
     heightSections: (heightPx / worldSizePx(map.getZoom())) * SECTIONS_PER_WORLD,
   };

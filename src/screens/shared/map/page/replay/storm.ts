@@ -19,7 +19,7 @@ function createNoiseTexture(gl: WebGL2RenderingContext): WebGLTexture {
   });
 }
 
-/** The flyover's sky, wall cloud, funnel and debris. */
+/** The flyover's sky, wall cloud, funnel and debris. Town names stay in front, or it would hide the one it strikes. */
 export function addStorm(stage: Stage): ReplayPart {
   let noiseTexture: WebGLTexture | undefined;
   let storm: object | null = null;
@@ -30,13 +30,12 @@ export function addStorm(stage: Stage): ReplayPart {
       noiseTexture ??= createNoiseTexture(gl);
       return { ...viewUniforms(stage), ...storm, noiseTexture };
     }),
-    'top',
+    'roadNames',
   );
 
   return ({ flyover, fraction, watchedMs }) => {
     storm = flyover && {
       ...funnelAt(flyover.widthM, fraction),
-      daylight: flyover.isNight ? 0 : 1,
       spin: stage.state.look.isMotionReduced ? 0 : watchedMs / SECOND_MS,
     };
   };

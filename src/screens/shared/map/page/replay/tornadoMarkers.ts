@@ -3,18 +3,16 @@ import { pointAtTime } from '../../../../../utils/replay/passage';
 import type { ReplayTornado } from '../../replayProtocol';
 import type { Stage } from '../stage';
 import type { Moment, ReplayPart } from './moment';
+import { overlayIcon } from './overlayIcon';
 
 const SIZE_PX = { alone: 44, inOutbreak: 26 };
-const ICON = `<svg viewBox="-22 -22 44 44" aria-hidden="true">
+const ICON = `
   <circle r="22" fill="#93A3B5" opacity="0.3"/>
   <circle r="14" fill="#FFFFFF" stroke="#0B1118" stroke-opacity="0.55"/>
-  <path d="M-7.5 -6h15M-6 -2.6h12M-3.2 0.8h8M-1.2 4.2h4.4M-1.4 7.6h2" stroke="#0B1118" stroke-width="1.7" stroke-linecap="round"/>
-</svg>`;
+  <path d="M-7.5 -6h15M-6 -2.6h12M-3.2 0.8h8M-1.2 4.2h4.4M-1.4 7.6h2" stroke="#0B1118" stroke-width="1.7" stroke-linecap="round"/>`;
 
 function createMarker(map: MapLibreMap, sizePx: number): Marker {
-  const element = Object.assign(document.createElement('div'), { className: 'tornado', innerHTML: ICON });
-  element.style.cssText = `position: absolute; width: ${sizePx}px; height: ${sizePx}px; pointer-events: none`;
-  element.setAttribute('aria-hidden', 'true');
+  const element = overlayIcon('tornado', ICON, sizePx);
   return new Marker({ element, subpixelPositioning: true }).setLngLat(map.getCenter()).addTo(map);
 }
 

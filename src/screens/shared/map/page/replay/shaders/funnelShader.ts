@@ -10,19 +10,19 @@ float funnelRadius(float height) {
 
 vec4 funnel(vec2 p) {
   float radius = funnelRadius(p.y * 0.95);
-  float tip = 1.0 - reach * 1.4 + 0.15;
-  radius *= sqrt(saturate((p.y - tip) / 0.25) + step(1.0, reach) * saturate((tip + 0.25 - p.y) / 0.25));
+  // The taper to its tip goes below the ground once the funnel is down.
+  radius *= sqrt(saturate((p.y - mix(1.0, -0.5, reach)) / 0.35));
   float across = (p.x - axis(p.y)) / max(radius, 1e-4);
   if (abs(across) > 1.4 || p.y > 1.12) return vec4(0.0);
 
   float around = asin(across / 1.4) * 1.6;
   // A ring round the funnel bulges down when it is below the eye, and up when above.
   float height = p.y + cos(around) * radius * (horizon - p.y) * 0.55;
-  vec2 wrap = vec2(around * (0.04 + radius * 0.28), height * 0.62 - around * radius * 0.2);
+  vec2 wrap = vec2(around * (0.035 + radius * 0.2), height * 0.7 - around * radius * 0.2);
   float bands = noise(wrap - spin * vec2(0.13, 0.05));
   float wisps = noise(wrap * vec2(1.7, 2.9) - spin * vec2(0.36, 0.2));
 
-  float edge = abs(across) + (0.3 * bands + 0.26 * wisps) * min(1.0, 0.2 / radius);
+  float edge = abs(across) + (0.3 * bands + 0.3 * wisps) * min(1.0, 0.12 / radius);
   float sunward = smoothstep(-0.45, 0.8, across + 0.7 * bands) * (1.0 - 0.45 * smoothstep(0.7, 1.05, edge));
   float light = (0.1 + 0.78 * sunward) * (1.0 + 0.55 * wisps) + 0.13 * bands + 0.08 * wisps;
   light *= 1.0 - smoothstep(0.62, 1.0, height + 0.15 * bands);

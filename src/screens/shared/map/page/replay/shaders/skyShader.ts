@@ -1,19 +1,7 @@
-/** The storm's base, the clear slot under it, and the haze that hides the far edge of the map. */
+/** The storm's base, the rain and the clear slot under it, and the wall cloud. */
 export const SKY_SHADER = /* glsl */ `
-const vec3 RAIN = vec3(0.20, 0.27, 0.33);
-const vec3 CLEAR_SLOT = vec3(0.80, 0.82, 0.73);
 const vec3 CLOUD_DARK = vec3(0.055, 0.08, 0.11);
 const vec3 CLOUD_LIT = vec3(0.27, 0.33, 0.39);
-
-vec3 horizonGlow(float x) {
-  return mix(RAIN, CLEAR_SLOT, smoothstep(-1.0, 0.8, x));
-}
-
-vec4 haze(vec2 p) {
-  float below = max(horizon - p.y, 0.0);
-  vec4 gloom = paint(vec3(0.02, 0.035, 0.04), mix(0.58, 0.2, daylight) + 0.3 * smoothstep(0.4, 1.2, below));
-  return over(paint(horizonGlow(p.x) * 0.86, min(1.0, 1.1 * exp(-below * 13.0))), gloom);
-}
 
 vec4 sky(vec2 p) {
   float above = p.y - horizon;

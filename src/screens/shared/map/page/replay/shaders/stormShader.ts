@@ -3,16 +3,14 @@ import { FUNNEL_SHADER } from './funnelShader';
 import { SKY_SHADER } from './skyShader';
 import { VIEW_SHADER } from './viewShader';
 
-/** The camera keeps the tornado at one spot, so the whole storm is painted in one pass. Colours are premultiplied. */
+/** The camera keeps the tornado at one spot, so the whole storm is painted in one pass. */
 export const STORM_SHADER = /* glsl */ `${VIEW_SHADER}
 uniform sampler2D noiseTexture;
-uniform float spin, daylight, footRadius, flare, reach, sway, vigour;
+uniform float spin, footRadius, flare, reach, sway, vigour;
 
 float saturate(float value) { return clamp(value, 0.0, 1.0); }
 float noise(vec2 at) { return textureLod(noiseTexture, at, 0.0).r; }
 float scatter(vec2 cell) { return fract(texelFetch(noiseTexture, ivec2(cell) * 37 & 255, 0).r * 97.0); }
-vec4 paint(vec3 colour, float opacity) { return vec4(colour, 1.0) * opacity; }
-vec4 over(vec4 front, vec4 back) { return front + back * (1.0 - front.a); }
 
 /** How far to the side the funnel's axis is at a height. The foot stays on the path. */
 float axis(float height) {
@@ -26,13 +24,12 @@ ${DEBRIS_SHADER}
 
 void main() {
   vec2 p = fromFoot();
-  pixel = over(sky(p), haze(p));
+  pixel = sky(p);
   if (p.y > horizon) {
     pixel = over(funnel(p), over(wallCloud(p), pixel));
   } else {
     pixel = over(wreckage(p, -1.0), over(dust(p, -1.0), over(groundShadow(p), pixel)));
     pixel = over(wreckage(p, 1.0), over(dust(p, 1.0), over(funnel(p), pixel)));
   }
-  pixel.rgb *= mix(vec3(0.5, 0.58, 0.86), vec3(1.0), daylight);
 }
 `;

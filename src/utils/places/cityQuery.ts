@@ -26,32 +26,32 @@ export interface QueryReadings {
   partlyQualified: CityQuery[];
 }
 
-/** Everything that may follow a town's name to say that it is in a region. */
-interface Qualifiers {
-  region: string;
-  keys: string[];
-}
+type Fit = (known: string, typed: string) => boolean;
 
-function listQualifiers(country: Country): Qualifiers[] {
-  return Object.entries(REGION_NAMES[country]).map(([region, name]) => {
-    const own = [region.toLowerCase(), nameKey(name)];
-    const withCountry = COUNTRY_KEYS[country].flatMap(end => [end, ...own.map(start => start + end)]);
-    return { region, keys: [...own, ...withCountry] };
+/** The regions that the text may mean, as a region, a country, or a region and then its country. */
+function regionsMeant(typed: string, fits: Fit): string[] {
+  return COUNTRIES.flatMap(country => {
+    const isCountry = (text: string): boolean => COUNTRY_KEYS[country].some(key => fits(key, text));
+    const isRegion = (key: string): boolean =>
+      fits(key, typed) || (typed.startsWith(key) && isCountry(typed.slice(key.length)));
+    if (isCountry(typed)) return Object.keys(REGION_NAMES[country]);
+    // A region's code starts with the first letter of its name, which spares folding the other names.
+    const initial = typed.charAt(0).toUpperCase();
+    return Object.entries(REGION_NAMES[country])
+      .filter(([code, name]) => code.startsWith(initial) && [code, name].map(nameKey).some(isRegion))
+      .map(([code]) => code);
   });
 }
 
-/** Made at first use, since the app's start and the widgets load this file without searching. */
-let qualifiers: Qualifiers[] | undefined;
-
-function splitOffRegion(words: string[], fits: (qualifier: string, typed: string) => boolean): CityQuery[] {
+function splitOffRegion(words: string[], fits: Fit): CityQuery[] {
   return words
     .slice(1)
     .map((_word, index) => {
       const nameLength = words.length - 1 - index;
-      const typed = words.slice(nameLength).join('');
-      qualifiers ??= COUNTRIES.flatMap(listQualifiers);
-      const matches = qualifiers.filter(({ keys }) => keys.some(key => fits(key, typed)));
-      return { key: words.slice(0, nameLength).join(''), regions: matches.map(({ region }) => region) };
+      return {
+        key: words.slice(0, nameLength).join(''),
+        regions: regionsMeant(words.slice(nameLength).join(''), fits),
+      };
     })
     .filter(({ key, regions }) => key.length >= CITY_QUERY_LENGTH.min && regions.length > 0);
 }
@@ -64,7 +64,7 @@ export function readCityQuery(text: string): QueryReadings | null {
   if (key.length < CITY_QUERY_LENGTH.min) return null;
   return {
     nameOnly: { key, regions: null },
-    qualified: splitOffRegion(words, (qualifier, typed) => qualifier === typed),
-    partlyQualified: splitOffRegion(words, (qualifier, typed) => qualifier.startsWith(typed)),
+    qualified: splitOffRegion(words, (known, typed) => known === typed),
+    partlyQualified: splitOffRegion(words, (known, typed) => known.startsWith(typed)),
   };
 }

@@ -44,7 +44,7 @@ export function searchNameIndex(
 ): string[] {
   const attempts = [
     ...qualified.map(query => ({ query, match: MATCHES.wholeName })),
-    ...[nameOnly, ...qualified, ...partlyQualified].flatMap(query =>
+    ...[nameOnly, ...partlyQualified].flatMap(query =>
       Object.values(MATCHES).map(match => ({ query, match })),
     ),
   ];

@@ -1,12 +1,13 @@
 import Geolocation from '@react-native-community/geolocation';
-import { screen } from '@testing-library/react-native';
-import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { render, screen } from '@testing-library/react-native';
+import { AppRegistry, Linking, PermissionsAndroid, Platform } from 'react-native';
 import ShareSheet from 'react-native-share';
 import { renderApp } from '../../../test/fakes/renderApp';
 import { moore } from '../../../test/fixtures/places';
 import { createDevicePorts } from './createDevicePorts';
 import { createDeviceLinks } from './deviceLinks';
 import { createDeviceSurfaces } from './deviceSurfaces';
+import NativeGlance from './NativeGlance';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),
@@ -16,6 +17,14 @@ jest.mock('@react-native-community/geolocation', () => ({
   getCurrentPosition: jest.fn(),
 }));
 jest.mock('react-native-localize', () => ({ getCountry: () => 'CA', uses24HourClock: () => true }));
+jest.mock('react-native-webview', () => ({ WebView: () => null }));
+jest.mock('./NativeGlance', () => ({
+  readShared: async () => null,
+  writeShared: jest.fn(),
+  reloadSurfaces: jest.fn(),
+  takePendingLink: async () => 'stormwake://search',
+  onPendingLink: jest.fn(),
+}));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 const APPROXIMATE = 'android.permission.ACCESS_COARSE_LOCATION';
@@ -126,4 +135,21 @@ describe('the native module', () => {
       'No active alerts for Moore.',
     );
   });
+});
+
+test('the phone entry opens the app at its link, and writes the cards of Android’s widgets', async () => {
+  const registerRoot = jest.spyOn(AppRegistry, 'registerComponent');
+  const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+  await import('../../../index');
+  const Root = registerRoot.mock.lastCall[1]();
+  const writeCards = registerTask.mock.lastCall[1]();
+
+  await writeCards({ 'card-7.json': 'active' });
+  expect(NativeGlance.writeShared).toHaveBeenCalledWith(
+    'card-7.json',
+    expect.stringContaining('Choose a place'),
+  );
+
+  render(<Root />);
+  expect(await screen.findByTestId('place-search-input', {}, { timeout: 30_000 })).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ export interface ArchiveRequest {
   mayDownload: boolean;
 }
 
-export interface ArchiveSource {
+interface ArchiveSource {
   files: MirrorFiles;
   /** The user asked for just these files, however little they hold. */
   isChosen: boolean;

@@ -11,7 +11,7 @@ import type { NotableTable } from './notable/readNotable';
 import { readReports } from './readReports';
 import type { Tally } from './Tally';
 
-function describe(
+function toEvents(
   reports: IdentifiedReport[],
   notable: NotableTable,
 ): Pick<Catalogue, 'events' | 'narratives'> {
@@ -59,7 +59,7 @@ function lastDays(events: TornadoEvent[], files: MirrorFiles): ArchiveManifest['
 
 export function compileArchive(files: MirrorFiles, notable: NotableTable, tally: Tally): Catalogue {
   const reports = readReports(files, tally);
-  const { events: reported, narratives } = describe(reports, notable);
+  const { events: reported, narratives } = toEvents(reports, notable);
   const events = [...reported, ...standIns(notable, files, reports)].sort(
     (a, b) => a.startTimeMs - b.startTimeMs || (a.id < b.id ? -1 : 1),
   );

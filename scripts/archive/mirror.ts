@@ -12,7 +12,7 @@ export const MIRROR_FOLDERS = {
 };
 
 /** Of two editions, the newer one's name sorts last. */
-export const FILE_NAMES = {
+const FILE_NAMES = {
   spc: /^1950-(\d{4})_actual_tornadoes\.csv(\.gz)?$/,
   ncei: /^StormEvents_details-ftp_v1\.0_d(\d{4})_c\d{8}\.csv(\.gz)?$/,
   eccc: /^events-1980-2009\.csv(\.gz)?$/,
@@ -55,10 +55,10 @@ function nceiNames(mirror: string): { recent: string[]; older: string[] } {
   const lastYear = lastSpcYear(mirror);
   if (lastYear === null) return { recent: [], older: [] };
   const names = namesIn(mirror, 'ncei');
-  const older = nceiEditions(names, FIRST_YEAR.US, lastYear);
+  const older = nceiEditions(names, FIRST_YEAR, lastYear);
   return {
     recent: nceiEditions(names, lastYear + 1),
-    older: older.length > lastYear - FIRST_YEAR.US ? older : [],
+    older: older.length > lastYear - FIRST_YEAR ? older : [],
   };
 }
 

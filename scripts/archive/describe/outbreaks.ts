@@ -3,7 +3,7 @@ import { localDay } from '../../../src/utils/time/zones';
 import type { Outbreak, TornadoEvent } from '../../../src/utils/tornadoes/tornado';
 import { sumOfKnown, topRating } from '../totals';
 
-export type OutbreakTotals = Omit<Outbreak, 'id' | 'name' | 'eventIds'>;
+type OutbreakTotals = Omit<Outbreak, 'id' | 'name' | 'eventIds'>;
 
 /** An outbreak is the tornadoes that touched down in its regions from `fromMs` until just before `toMs`. */
 export interface OutbreakDefinition extends Pick<Outbreak, 'id' | 'name'> {

@@ -28,7 +28,7 @@ export function createDownloadCache(mirror: string): DownloadCache {
     save(path, file, importer) {
       importer(file, new Tally());
       writeWholeFile(join(mirror, path), gzipSync(file.text));
-      console.log(`Downloaded ${basename(path, '.gz')} (${(file.text.length / 1e6).toFixed(1)} MB)`);
+      console.log(`Downloaded ${basename(path, '.gz')} (${Math.ceil(file.text.length / 1000)} kB)`);
     },
   };
 }

@@ -8,7 +8,7 @@ import { Tally } from '../Tally';
 import { createDownloader } from './downloader';
 import { downloadMirror } from './downloadMirror';
 
-const PATIENCE = { firstAnswerMs: 50_000, fileMs: 50_000, retryDelaysMs: [0, 0] };
+const PATIENCE = { firstAnswerMs: 50_000, retryDelaysMs: [0, 0] };
 
 const mirror = writeMirror(scratchFolder());
 let agencies, folder;

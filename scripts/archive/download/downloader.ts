@@ -1,12 +1,11 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { USER_AGENT } from '../../../src/api/transport/userAgent';
-import { MINUTE_MS, SECOND_MS } from '../../../src/utils/time/durations';
+import { SECOND_MS } from '../../../src/utils/time/durations';
 import { errorMessage } from '../../assets/command';
 
 const PATIENCE = {
   /** If no agency at all has answered by then, the machine is offline. */
   firstAnswerMs: 7 * SECOND_MS,
-  fileMs: 5 * MINUTE_MS,
   retryDelaysMs: [SECOND_MS / 2, 2 * SECOND_MS],
 };
 
@@ -33,7 +32,7 @@ export function createDownloader(proxy?: string, patience = PATIENCE): Download 
   async function fetchOnce(url: string): Promise<Buffer> {
     const response = await fetch(proxy ? url.replace('https:/', proxy.replace(/\/$/, '')) : url, {
       headers: { 'User-Agent': USER_AGENT },
-      signal: AbortSignal.any([offline.signal, AbortSignal.timeout(patience.fileMs)]),
+      signal: offline.signal,
     });
     clearTimeout(silence);
     const body = Buffer.from(await response.arrayBuffer());

@@ -58,7 +58,7 @@ export async function downloadNcei(
   if (lastYear === null || (cache.isFresh(NCEI_LISTING_PATH) && !wantsOlderYears)) return;
   const listing = toSourceFile(NCEI_FOLDER, await download(NCEI_FOLDER));
   const listed = listedFiles(listing);
-  const older = wantsOlderYears ? nceiEditions(listed, FIRST_YEAR.US, lastYear) : [];
+  const older = wantsOlderYears ? nceiEditions(listed, FIRST_YEAR, lastYear) : [];
   const pathOf = (name: string): string => `${MIRROR_FOLDERS.ncei}/${name}`;
   const names = [...nceiEditions(listed, lastYear + 1), ...older].filter(name => !cache.has(pathOf(name)));
 

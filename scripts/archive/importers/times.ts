@@ -14,7 +14,7 @@ const MAX_GROUND_TIME_MS = 3 * HOUR_MS;
 export function dayMs(year: number, month: number, day: number): number {
   const date = new Date(Date.UTC(year, month - 1, day));
   const isReal = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
-  return isReal && year >= FIRST_YEAR.US && year <= LAST_YEAR ? date.getTime() : NaN;
+  return isReal && year >= FIRST_YEAR && year <= LAST_YEAR ? date.getTime() : NaN;
 }
 
 /** The same for text that starts "2011-04-27" or "20110427". */

@@ -4,7 +4,7 @@ import type { Segment } from './segment';
 /** How far apart two records of one moment in a tornado's life may be. */
 export const SAME_MOMENT = { km: 5, ms: 10 * MINUTE_MS };
 
-export interface Pairing<From> {
+interface Pairing<From> {
   from: From;
   to: Segment;
 }

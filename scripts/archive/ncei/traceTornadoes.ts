@@ -12,6 +12,9 @@ const TWICE_CONVERTED = { fromMs: Date.UTC(1993, 0), toMs: Date.UTC(1996, 0), ma
 const ONWARD = { maxGapKm: 10, maxGapMs: 30 * MINUTE_MS, slowestKmh: 30 };
 const ARRIVED_KM = 0.1;
 
+/** Just enough to tell apart tornadoes that share a time and a point. */
+const OTHER_RATING_COST = 0.1;
+
 function mayBeTwiceConverted({ startTimeMs }: Report): boolean {
   return startTimeMs >= TWICE_CONVERTED.fromMs && startTimeMs < TWICE_CONVERTED.toMs;
 }
@@ -33,8 +36,7 @@ const TOUCHDOWN: PairingRule<Report> = {
     const gapKm = segment.start === null ? SAME_MOMENT.km : distanceKm(report.start, segment.start);
     const gapMs = segment.startTimeMs - report.startTimeMs - clockCorrectionMs(report, segment);
     if (gapKm > SAME_MOMENT.km || Math.abs(gapMs) > SAME_MOMENT.ms) return null;
-    // The rating tells apart tornadoes that share a time and a point.
-    return gapCost(gapKm, gapMs) + (segment.rating === report.rating ? 0 : ARRIVED_KM);
+    return gapCost(gapKm, gapMs) + (segment.rating === report.rating ? 0 : OTHER_RATING_COST);
   },
 };
 

@@ -1,4 +1,4 @@
-export const NOTABLE_FOLDER = 'assets/notable';
+const NOTABLE_FOLDER = 'assets/notable';
 
 export const NOTABLE_FILES = {
   outbreaks: `${NOTABLE_FOLDER}/outbreaks.csv`,

@@ -1,6 +1,6 @@
 import type { Point } from '../../../src/utils/geo/point';
 
-export interface GribContent {
+interface GribContent {
   runMs: number;
   leadHours: number;
   /** A square latitude–longitude grid. */

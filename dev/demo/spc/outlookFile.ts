@@ -5,6 +5,11 @@ import { riskShape } from './riskShapes';
 
 type Level = [depth: number, label: string, fill: string, stroke: string];
 
+interface Feature {
+  geometry: object;
+  properties: object;
+}
+
 const HATCHED: Level[] = [
   [2, 'CIG1', '#888888', '#000000'],
   [3, 'CIG2', '#888888', '#000000'],
@@ -39,20 +44,17 @@ const LEVELS: Partial<Record<string, Level[]>> = {
   cigprob: HATCHED,
 };
 
-const NO_AREA = {
+const NO_AREA: Feature = {
   geometry: { type: 'GeometryCollection', geometries: [] },
   properties: { DN: 0, LABEL: 'Less Than 2% All Areas', fill: '', stroke: '' },
 };
 
-function area(
-  [, LABEL, fill, stroke]: Level,
-  coordinates: unknown,
-): { geometry: object; properties: object } {
+function area([, LABEL, fill, stroke]: Level, coordinates: unknown): Feature {
   return { geometry: { type: 'MultiPolygon', coordinates }, properties: { LABEL, fill, stroke } };
 }
 
 /** The threat eases by one level a day. */
-function severeAreas(levels: Level[], day: number): ReturnType<typeof area>[] {
+function severeAreas(levels: Level[], day: number): Feature[] {
   const drawn = levels.filter(([depth]) => depth <= 5 - day);
   return drawn.map((level, index) => {
     const hasNext = drawn[index + 1]?.[0] === level[0] + 1;
@@ -60,7 +62,7 @@ function severeAreas(levels: Level[], day: number): ReturnType<typeof area>[] {
   });
 }
 
-function quietAreas(levels: Level[], day: number): ReturnType<typeof area>[] {
+function quietAreas(levels: Level[], day: number): Feature[] {
   return levels
     .filter(([, label]) => label === 'TSTM')
     .map(level => area(level, riskShape(1, day, false).slice(1)));

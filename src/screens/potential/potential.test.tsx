@@ -79,7 +79,7 @@ test('the score comes back after the clock is set back into the hour before', as
 });
 
 test('a cached outlook is checked whenever its screen opens, and stays up offline', async () => {
-  const { http, openLink, wait, map } = await open('outlooks');
+  const { http, openLink, wait } = await open('outlooks');
   expect(screen.getByTestId('outlook-risk')).toHaveTextContent(/No risk area/);
 
   const reopen = async () => {
@@ -88,12 +88,9 @@ test('a cached outlook is checked whenever its screen opens, and stays up offlin
     await openLink('outlooks');
     await settle();
   };
-  http.reply(
-    'day1otlk_cat',
-    outlookFile(outlookFeature('MDT', [[squareAround(moore, 1)]], { fill: '#E06666' })),
-  );
+  http.reply('day1otlk_cat', outlookFile(outlookFeature('MDT', [[squareAround(moore, 1)]])));
   await reopen();
-  expect(map.shown().areas).toMatchObject([{ fill: '#E06666' }]);
+  expect(screen.getByTestId('outlook-risk')).toHaveTextContent(/Moderate risk/);
 
   http.isOffline = true;
   await reopen();

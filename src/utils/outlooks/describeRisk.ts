@@ -4,7 +4,7 @@ import { KM_PER_MILE, KMH_PER_MS } from '../units/units';
 import { RISK_CATEGORIES, type Intensity, type Outlook } from './outlook';
 import { riskAt, type PlaceRisk } from './riskAt';
 
-export interface RiskDescription {
+interface RiskDescription {
   /** "Enhanced risk" */
   title: string;
   /** "Numerous severe storms possible near Moore" */

@@ -16,7 +16,7 @@ const FACTORS = {
   },
 } as const satisfies Record<AirIngredient, Record<'own' | 'others', Factor[]>>;
 
-export interface AirReason {
+interface AirReason {
   /** The ingredient's own weak point, if it has one. */
   weakness: (typeof FACTORS)[AirIngredient]['own'][number] | null;
   /** Another factor that holds it down more than that. */

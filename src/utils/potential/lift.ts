@@ -23,7 +23,7 @@ const TORNADO_CHANCE_LIFT = [
 const DISCUSSION_LIFT = { severe: 0.6, other: 0 };
 const WATCH_LIFT = { severe: 0.6, tornado: 1 };
 
-export interface LiftSign {
+interface LiftSign {
   source: 'model' | 'watch' | 'discussion' | 'tornadoChance' | 'category';
   sub: number;
 }

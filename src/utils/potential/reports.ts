@@ -8,7 +8,7 @@ export const REPORT_LIFE_MINUTES = 180;
 
 const KIND_WEIGHT: Record<ReportKind, number> = { tornado: 1, hail: 0.4, wind: 0.3 };
 
-export type WeighedReport = NearbyReport & { sub: number };
+type WeighedReport = NearbyReport & { sub: number };
 
 /** The reports that still count, weightiest first. Only that one is scored, so duplicates do no harm. */
 export function weighReports(reports: NearbyReport[]): WeighedReport[] {

@@ -58,6 +58,7 @@ function levelOf(label: string): OutlookLevel {
   throw new RangeError(`Unknown outlook level "${label}"`);
 }
 
+/** Intensities rank above every percentage, so that they are drawn on top. */
 function rankOf(level: OutlookLevel): number {
   if (level.kind === 'category') return RISK_CATEGORIES.indexOf(level.category);
   return level.kind === 'probability' ? level.percent : 101 + INTENSITIES.indexOf(level.intensity);

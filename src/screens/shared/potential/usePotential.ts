@@ -14,7 +14,7 @@ import { usePotentialFeeds } from './usePotentialFeeds';
 /** The one whose loss matters most comes first. */
 const SOURCES = ['model', 'forecast', 'reports', 'risks', 'discussions'] as const;
 
-export interface LivePotential {
+interface LivePotential {
   potential: PotentialScore | null;
   /** What `ReadingView` needs to name the most serious failure, if there is one. */
   problem: { reading: LiveReading<unknown>; failureTitle: string } | null;

@@ -25,7 +25,7 @@ export default defineConfig(
       parserOptions: { ecmaFeatures: { jsx: true } },
     },
   },
-  { files: ['**/*.{ts,tsx,mts}'], extends: [ts.configs.recommended] },
+  { files: ['**/*.{ts,tsx,mts}', 'index.js'], extends: [ts.configs.recommended] },
   {
     files: ['**/*.{ts,tsx,mts}'],
     ignores: TESTS,

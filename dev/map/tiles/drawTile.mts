@@ -1,6 +1,7 @@
 import { renderAsync } from '@resvg/resvg-js';
 import { fieldsSvg } from './fields.mts';
 import { hillsSvg } from './hills.mts';
+import { seaSvg } from './sea.mts';
 import { stormsSvg } from './storms.mts';
 import { TILE_PX, type TileRequest } from './tile.mts';
 
@@ -16,7 +17,7 @@ function mark(text: string, y: number, fill: string): string {
 
 /** Terrain has no mark, which would stand up as a ridge. The map's credits name it as a stand-in. */
 const PAINTERS = {
-  imagery: tile => fieldsSvg(tile) + mark('STAND-IN IMAGERY', 64, '#ffffff50'),
+  imagery: tile => fieldsSvg(tile) + seaSvg(tile) + mark('STAND-IN IMAGERY', 64, '#ffffff50'),
   radar: tile => stormsSvg(tile) + mark('STAND-IN RADAR', 192, '#8796a8'),
   terrain: hillsSvg,
 } satisfies Record<string, (tile: TileRequest) => string>;

@@ -6,6 +6,7 @@ import { tokens } from '../theme/theme';
 import { MapControls, type MapButton } from './MapControls';
 import { MapPage } from './MapPage';
 import { MapPlaceholder } from './MapPlaceholder';
+import { isRunning } from './pageLife';
 import type { MapPress, MapScene, PageInput, PageMessage, TileStatus } from './protocol';
 import { needsConnection, tileCredits } from './tilesInUse';
 import { useMapLook } from './useMapLook';
@@ -69,14 +70,16 @@ export function MapView({
   return (
     <View style={[{ backgroundColor: tokens.map[look.scheme].land }, style]}>
       <View style={[StyleSheet.absoluteFill, isStill && styles.still]}>
-        <MapPage
-          key={run}
-          title={label}
-          input={input}
-          isDrawn={phase === 'drawn'}
-          onMessage={receive}
-          onLost={() => report('lost')}
-        />
+        {isRunning(phase) && (
+          <MapPage
+            key={run}
+            title={label}
+            input={input}
+            isDrawn={phase === 'drawn'}
+            onMessage={receive}
+            onLost={() => report('lost')}
+          />
+        )}
       </View>
       <View style={[styles.clearPart, { top, bottom }]}>
         {phase === 'drawn' ? (

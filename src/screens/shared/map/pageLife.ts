@@ -1,7 +1,8 @@
 const MAX_LOSSES_IN_A_ROW = 3;
 
 export interface PageLife {
-  phase: 'starting' | 'drawn' | 'lost' | 'failed' | 'noWebGl';
+  /** A `stalled` page may yet draw, a `lost` one is about to restart, and a `failed` one waits for the user. */
+  phase: 'starting' | 'stalled' | 'drawn' | 'lost' | 'failed' | 'noWebGl';
   /** Each run gets a new host, since Android cannot reuse a WebView whose process has gone. */
   run: number;
   lossesInARow: number;
@@ -13,7 +14,7 @@ const CHANGES = {
   drawn: () => ({ phase: 'drawn' }),
   lasted: () => ({ lossesInARow: 0 }),
   noWebGl: () => ({ phase: 'noWebGl' }),
-  timedOut: () => ({ phase: 'failed' }),
+  timedOut: () => ({ phase: 'stalled' }),
   lost: ({ lossesInARow }) => ({
     phase: lossesInARow + 1 < MAX_LOSSES_IN_A_ROW ? 'lost' : 'failed',
     lossesInARow: lossesInARow + 1,
@@ -25,4 +26,8 @@ export type PageEvent = keyof typeof CHANGES;
 
 export function nextPageLife(life: PageLife, event: PageEvent): PageLife {
   return { ...life, ...CHANGES[event](life) };
+}
+
+export function isRunning(phase: PageLife['phase']): boolean {
+  return phase === 'starting' || phase === 'stalled' || phase === 'drawn';
 }

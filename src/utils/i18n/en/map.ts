@@ -4,6 +4,7 @@ export const map = {
   unavailable: 'The map cannot be shown',
   problem: {
     noWebGl: 'It needs WebGL 2 graphics. A system update may add them.',
+    stalled: 'It is taking too long to start.',
     failed: 'It stopped working. Closing other apps may help.',
   },
   style: { title: 'Map style', standard: 'Standard', satellite: 'Satellite', hybrid: 'Hybrid' },

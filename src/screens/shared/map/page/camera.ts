@@ -11,20 +11,26 @@ export function followFrame({ map, state, watch }: Stage): void {
   let isFollowing = true;
   let hasFitted = false;
 
-  function padding(): PaddingOptions {
+  function padding(marginPx: number): PaddingOptions {
     const { top, bottom } = state.covered;
     const roomPx = Math.max(0, window.innerHeight - MIN_CLEAR_HEIGHT_PX);
     const share = top + bottom > roomPx ? roomPx / (top + bottom) : 1;
-    return { top: top * share, bottom: bottom * share, left: 0, right: 0 };
+    return {
+      top: top * share + marginPx,
+      bottom: bottom * share + marginPx,
+      left: marginPx,
+      right: marginPx,
+    };
   }
 
   function fit(mayAnimate: boolean): void {
     // A map on a hidden tab has no size.
     if (window.innerHeight < MIN_CLEAR_HEIGHT_PX) return;
-    map.setPadding(padding());
+    if (!state.frame) map.setPadding(padding(0));
     if (!state.frame || !isFollowing) return;
     map.fitBounds(state.frame, {
-      padding: MARGIN_PX,
+      padding: padding(MARGIN_PX),
+      absolutePadding: true,
       maxZoom: MAX_FIT_ZOOM,
       pitch: 0,
       duration: MOVE_MS,

@@ -35,8 +35,8 @@ export interface Clock {
 export type LocationFix = { status: 'found'; point: Point } | { status: 'denied' | 'unavailable' };
 
 export interface Location {
-  /** Asks for permission if it must. Never rejects. */
-  current(): Promise<LocationFix>;
+  /** Asks for permission, if it must and `mayAsk`. Never rejects. */
+  current(options: { mayAsk: boolean }): Promise<LocationFix>;
   openSettings(): void;
 }
 

@@ -1,3 +1,4 @@
+import { readAlerts } from '../api/feeds/readAlerts';
 import { distanceKm } from '../utils/geo/distance';
 import { roundPoint, type Point } from '../utils/geo/point';
 import { createPlace } from '../utils/places/createPlace';
@@ -11,23 +12,27 @@ import type { AppThunk } from './thunk';
 const FIX_DECIMALS = 3;
 /** Less than this is the jitter of a location fix. */
 const SAME_SPOT_KM = 0.2;
+/** A shorter move waits until the alerts of the new spot are on hand. */
+const SHORT_MOVE_KM = 5;
 
 /** Null when the device cannot be placed, with the reason left in the store. */
-const findDevice: AppThunk<Promise<Place | null>> = async (dispatch, _getState, { location, cities }) => {
-  const fix = await location.current();
-  if (fix.status !== 'found') {
-    dispatch(locationTried(fix.status));
-    return null;
-  }
-  const locality = await cities.locate(roundPoint(fix.point, FIX_DECIMALS));
-  dispatch(locationTried(locality === null ? 'outside' : null));
-  return locality && createPlace(locality, true);
-};
+const findDevice =
+  (options: { mayAsk: boolean }): AppThunk<Promise<Place | null>> =>
+  async (dispatch, _getState, { location, cities }) => {
+    const fix = await location.current(options);
+    if (fix.status !== 'found') {
+      dispatch(locationTried(fix.status));
+      return null;
+    }
+    const locality = await cities.locate(roundPoint(fix.point, FIX_DECIMALS));
+    dispatch(locationTried(locality === null ? 'outside' : null));
+    return locality && createPlace(locality, true);
+  };
 
 /** Makes the device's location the active place. Resolves to whether it did. */
 export const chooseCurrentLocation = (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
   const { activePlaceId } = getState().settings;
-  const place = await dispatch(findDevice);
+  const place = await dispatch(findDevice({ mayAsk: true }));
   // A fix can take seconds. A city chosen in the meantime stands.
   if (place === null || getState().settings.activePlaceId !== activePlaceId) return false;
   dispatch(placeChosen({ place }));
@@ -35,12 +40,18 @@ export const chooseCurrentLocation = (): AppThunk<Promise<boolean>> => async (di
 };
 
 /** Moves the current-location place to where the device is now. */
-export const followDevice = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  const place = await dispatch(findDevice);
-  if (place === null) return;
-  const before = getState().places.byId[place.id];
-  if (before === undefined || distanceKm(before, place) >= SAME_SPOT_KM) dispatch(deviceMoved(place));
-};
+export const followDevice =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { feeds }) => {
+    const place = await dispatch(findDevice({ mayAsk: false }));
+    if (place === null) return;
+    const before = getState().places.byId[place.id];
+    const movedKm = before === undefined ? Infinity : distanceKm(before, place);
+    if (movedKm < SAME_SPOT_KM) return;
+    // A run to a shelter with no signal must not take the warning off the screen.
+    if (movedKm < SHORT_MOVE_KM && (await readAlerts(feeds, place)).own.status !== 'fresh') return;
+    dispatch(deviceMoved(place));
+  };
 
 export const chooseSearchedPlace =
   (place: Place, query: string): AppThunk =>

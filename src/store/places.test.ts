@@ -80,3 +80,17 @@ test('a slow location fix does not replace a city chosen in the meantime', async
   dispatch(chooseSearchedPlace(joplin, 'joplin'));
   expect([await locating, selectActivePlace(getState()).name]).toEqual([false, 'Joplin']);
 });
+
+test('a short move keeps the old spot, and so its alerts, until the new one can be checked', async () => {
+  const location = { current: jest.fn(async () => fixAt(moore)) };
+  const { dispatch, getState, http } = await openTestStore({ location });
+  await dispatch(chooseCurrentLocation());
+  location.current.mockResolvedValue(fixAt({ ...moore, lat: 35.35 }));
+
+  await dispatch(followDevice());
+  expect(selectActivePlace(getState()).lat).toBe(moore.lat);
+
+  http.reply('/alerts/active', { features: [] });
+  await dispatch(followDevice());
+  expect(selectActivePlace(getState()).lat).toBe(35.35);
+});

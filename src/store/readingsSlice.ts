@@ -34,8 +34,7 @@ export const readingsSlice = createSlice({
     ) {
       readings[payload.key] = { state: payload.reading, isChecking: false, checkedAtMs: payload.atMs };
     },
-    readingsCleared: () => initialState,
   },
 });
 
-export const { checkStarted, cachedValueFound, checkEnded, readingsCleared } = readingsSlice.actions;
+export const { checkStarted, cachedValueFound, checkEnded } = readingsSlice.actions;

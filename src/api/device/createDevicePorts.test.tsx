@@ -73,17 +73,27 @@ describe('location', () => {
     Geolocation.getCurrentPosition.mockImplementation(found =>
       found({ coords: { latitude: 35, longitude: -97 } }),
     );
-    expect(await ports.location.current()).toEqual({ status: 'found', point: { lat: 35, lon: -97 } });
+    expect(await ports.location.current({ mayAsk: true })).toEqual({
+      status: 'found',
+      point: { lat: 35, lon: -97 },
+    });
+    expect(PermissionsAndroid.requestMultiple).not.toHaveBeenCalled();
+  });
+
+  test('following the device never brings up Android’s permission dialog', async () => {
+    PermissionsAndroid.check.mockResolvedValue(false);
+    Geolocation.getCurrentPosition.mockImplementation(failWith(1));
+    expect(await ports.location.current({ mayAsk: false })).toEqual({ status: 'denied' });
     expect(PermissionsAndroid.requestMultiple).not.toHaveBeenCalled();
   });
 
   test('a refusal is told apart from a fix that timed out', async () => {
     Geolocation.getCurrentPosition.mockImplementation(failWith(3));
-    expect(await ports.location.current()).toEqual({ status: 'unavailable' });
+    expect(await ports.location.current({ mayAsk: true })).toEqual({ status: 'unavailable' });
 
     if (Platform.OS === 'android') PermissionsAndroid.check.mockResolvedValue(false);
     else Geolocation.getCurrentPosition.mockImplementation(failWith(1));
-    expect(await ports.location.current()).toEqual({ status: 'denied' });
+    expect(await ports.location.current({ mayAsk: true })).toEqual({ status: 'denied' });
   });
 });
 

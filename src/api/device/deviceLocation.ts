@@ -7,9 +7,11 @@ import type { Location, LocationFix } from '../ports';
 const FIX_OPTIONS = { enableHighAccuracy: false, timeout: 20 * SECOND_MS, maximumAge: MINUTE_MS };
 
 /** The library would ask again at every fix if the user allowed only an approximate location. */
-async function isAllowedOnAndroid(): Promise<boolean> {
+async function isAllowedOnAndroid(mayAsk: boolean): Promise<boolean> {
   const approximate = 'android.permission.ACCESS_COARSE_LOCATION';
   if (await PermissionsAndroid.check(approximate)) return true;
+  // Even a refused request pauses the app, and each return to the foreground would make another.
+  if (!mayAsk) return false;
   const results = await PermissionsAndroid.requestMultiple([
     approximate,
     'android.permission.ACCESS_FINE_LOCATION',
@@ -17,9 +19,9 @@ async function isAllowedOnAndroid(): Promise<boolean> {
   return results[approximate] === 'granted';
 }
 
-async function findFix(): Promise<LocationFix> {
+async function findFix(mayAsk: boolean): Promise<LocationFix> {
   const isAndroid = Platform.OS === 'android';
-  if (isAndroid && !(await isAllowedOnAndroid())) return { status: 'denied' };
+  if (isAndroid && !(await isAllowedOnAndroid(mayAsk))) return { status: 'denied' };
   Geolocation.setRNConfiguration({
     skipPermissionRequests: isAndroid,
     authorizationLevel: 'whenInUse',
@@ -36,6 +38,6 @@ async function findFix(): Promise<LocationFix> {
 }
 
 export const deviceLocation: Location = {
-  current: () => findFix().catch(() => ({ status: 'unavailable' })),
+  current: ({ mayAsk }) => findFix(mayAsk).catch(() => ({ status: 'unavailable' })),
   openSettings: () => void Linking.openSettings(),
 };

@@ -25,11 +25,14 @@ const HistoryCard = deferred(async () => (await import('../shared/history/Histor
 export function PlaceHome({ place }: { place: Place }): ReactNode {
   const { t } = useWording();
   const reading = useWeather(place);
-  const refreshable = [reading, useAlerts(place), usePotential(place)];
+  const alerts = useAlerts(place);
+  const refreshable = [reading, alerts, usePotential(place)];
   const weather = fetchedOf(reading.state)?.value;
   const sky = weather?.symbol
     ? { condition: weather.symbol, isNight: weather.isNight, moonPhase: weather.moonPhase }
     : null;
+  // The alerts already say that there is no connection, and the weather carries its time.
+  const isCachedOffline = reading.state.status === 'stale' && alerts.failure?.kind === 'offline';
   return (
     <SkyScreen sky={sky}>
       <ScrollColumn onRefresh={() => Promise.all(refreshable.map(({ refresh }) => refresh()))}>
@@ -40,15 +43,16 @@ export function PlaceHome({ place }: { place: Place }): ReactNode {
         <CurrentWeather state={reading.state} timeZone={place.timeZone} />
         <AlertBanner place={place} look="sky" />
         <PlaceNotice look="sky" />
-        <ReadingView
-          reading={reading}
-          failureTitle={t('home:weatherFailed')}
-          timeZone={place.timeZone}
-          look="sky"
-          placeholder={null}
-        >
-          {({ hourly }) => hourly.length > 0 && <HourlyCard hours={hourly} place={place} />}
-        </ReadingView>
+        {!isCachedOffline && (
+          <ReadingView
+            reading={reading}
+            failureTitle={t('home:weatherFailed')}
+            timeZone={place.timeZone}
+            look="sky"
+            placeholder={null}
+          />
+        )}
+        {weather && weather.hourly.length > 0 && <HourlyCard hours={weather.hourly} place={place} />}
         <PotentialCard place={place} />
         {reading.state.status !== 'loading' && <HistoryCard place={place} />}
       </ScrollColumn>

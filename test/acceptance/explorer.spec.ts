@@ -23,11 +23,15 @@ async function searchCity(page, query) {
   await page.getByTestId('place-suggestion').first().click();
 }
 
-/** The list recycles its rows, so they are gathered while it scrolls. */
+/** The list recycles its rows, so they are gathered while it scrolls in the raised sheet. */
 async function scrollThroughRows(page, count) {
   const rows = page.getByTestId('event-row');
   const seen = new Set();
-  await press(page, 'Expand');
+  await page.getByTestId('explorer-count').hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 300, { steps: 4 });
+  await page.mouse.up();
+  await expect(page.getByRole('button', { name: 'Collapse' })).toBeVisible();
   await page.mouse.move(200, 700);
   await expect(async () => {
     for (const text of await rows.allTextContents()) seen.add(text);
@@ -92,6 +96,21 @@ test('a search at Mayfield finds the 2021 EF4, which touched down 53 km away', a
     .click();
 
   await expect(page).toHaveURL('/event/us-20211211-0254-3648n8914w');
+});
+
+test('a downloaded tornado is listed under Downloads', async ({ page }) => {
+  await page.goto(`/explorer?${at(moore)}`);
+  await press(page, 'Downloads');
+  await expect(page.getByText('No downloads yet')).toBeVisible();
+  await press(page, 'Close');
+
+  await page.getByTestId('event-row').first().click();
+  await page.getByRole('switch').click();
+  await expect(page.getByRole('switch')).toBeChecked();
+  await press(page, /^Back$/);
+  await press(page, 'Downloads');
+
+  await expect(page.getByRole('dialog').getByTestId('event-row')).toContainText('May 20, 2013');
 });
 
 test('a tap on a track picks it in the list, and a long press explores there', async ({ page }) => {

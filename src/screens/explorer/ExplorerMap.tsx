@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ComponentProps, type ReactNode } from 'react';
+import { useMemo, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { boundsAround, boundsOf } from '../../utils/geo/bounds';
 import { decodePath } from '../../utils/geo/pathCodec';
@@ -12,6 +12,7 @@ import { useWording } from '../shared/hooks/useWording';
 import { MapView } from '../shared/map/MapView';
 import type { MapMarker } from '../shared/map/protocol';
 import { useTheme } from '../shared/theme/theme';
+import { useAfterPaint } from './useAfterPaint';
 
 /** Where nearly all of each country's tornadoes are. */
 const WIDE_FRAMES: Record<Country | 'both', Bounds> = {
@@ -40,7 +41,7 @@ export function ExplorerMap({ search: latestSearch, placeName, picked, ...rest }
   const { t, format } = useWording();
   const { colors } = useTheme();
   // The list shows a new search first.
-  const search = useDeferredValue(latestSearch);
+  const search = useAfterPaint(latestSearch);
   const { near } = search.query;
 
   const tracks = useMemo(() => trackSetOf(search.matches), [search.matches]);

@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { roundPoint } from '../../utils/geo/point';
 import type { Place } from '../../utils/places/place';
 import { ANY_OUTBREAK } from '../../utils/tornadoes/tornadoQuery';
 import { deferred } from '../shared/components/deferred';
 import { ExpandingSheet } from '../shared/components/ExpandingSheet';
 import type { ArchiveSearch } from '../shared/history/useArchiveSearch';
-import { centredOn, type ParamsProps } from './explorerParams';
+import { centredOn, type ExplorerParams, type ParamsProps } from './explorerParams';
 import { ResultsBar } from './results/ResultsBar';
 import { SearchTotals } from './results/SearchTotals';
 import { TornadoList } from './results/TornadoList';
@@ -22,15 +22,17 @@ const MIN_SHEET_HEIGHT = 244;
 /** About 100 m, as in the city table. */
 const PRESS_DECIMALS = 3;
 
-interface Props extends ParamsProps {
+interface Props extends Pick<ExplorerParams, 'view' | 'sort' | 'radius'> {
+  onChange: ParamsProps['onChange'];
   search: ArchiveSearch;
   place: Place | undefined;
   height: number;
   coveredTop: number;
 }
 
-/** One search, on the map and in the sheet over it. */
-export function ExplorerResults({ search, place, height, coveredTop, params, onChange }: Props): ReactNode {
+/** One search, on the map and in the sheet over it. It holds still while the next search runs. */
+export const ExplorerResults = memo(function ExplorerResults(props: Props): ReactNode {
+  const { search, place, height, coveredTop, onChange, ...params } = props;
   const { near, outbreakId } = search.query;
   const [picked, pick] = usePickedTornado(search.matches);
   const view = outbreakId === ANY_OUTBREAK ? 'outbreaks' : ((near && params.view) ?? 'list');
@@ -75,4 +77,4 @@ export function ExplorerResults({ search, place, height, coveredTop, params, onC
       </ExpandingSheet>
     </>
   );
-}
+});

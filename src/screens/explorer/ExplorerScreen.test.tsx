@@ -1,10 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/fakes/renderApp';
 import { joplin, moore } from '../../../test/fixtures/places';
 
 const PATIENCE = { timeout: 30_000 };
 
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }, PATIENCE));
+async function press(name) {
+  const button = await screen.findByRole('button', { name }, PATIENCE);
+  await act(async () => fireEvent.press(button));
+}
+
 const expectTotal = text =>
   waitFor(() => expect(screen.getByTestId('explorer-count')).toHaveTextContent(text), PATIENCE);
 
@@ -25,7 +29,7 @@ test('a point pressed on the map can be saved, and the active place stays where 
 
 test('a famous outbreak puts each listed tornado on the map, and can be replayed', async () => {
   const { map } = await renderApp({ path: 'explorer?outbreak=all' });
-  fireEvent.press(await screen.findByText('1974 Super Outbreak', {}, PATIENCE));
+  await press('1974 Super Outbreak');
   await expectTotal(/tornadoes, Apr 3–4/);
 
   await waitFor(() => {

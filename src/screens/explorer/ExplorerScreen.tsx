@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ANY_OUTBREAK } from '../../utils/tornadoes/tornadoQuery';
@@ -10,6 +10,7 @@ import { Loading } from '../shared/components/Loading';
 import type { ArchiveSearch } from '../shared/history/useArchiveSearch';
 import { useWording } from '../shared/hooks/useWording';
 import { readableColumn, spacing } from '../shared/theme/theme';
+import type { ExplorerParams } from './explorerParams';
 import { ExplorerResults } from './ExplorerResults';
 import { FilterChips } from './filters/FilterChips';
 import { ModeSwitch } from './filters/ModeSwitch';
@@ -29,10 +30,11 @@ export function ExplorerScreen({ route: { params = {} }, navigation }: TabProps<
   // The window is a first guess, so that the rows need not wait for a layout.
   const [height, setHeight] = useState(useWindowDimensions().height);
   const [controlsHeight, setControlsHeight] = useState(0);
+  const onChange = useCallback((changes: ExplorerParams) => navigation.setParams(changes), [navigation]);
 
   if (search && namesUnknownOutbreak(search)) return <DeadEnd detail={t('common:link.problem.outbreak')} />;
 
-  const controls = { params, onChange: navigation.setParams };
+  const controls = { params, onChange };
   const searchCity = (): void => setIsSearchingCity(true);
   return (
     <Fill onLayout={({ nativeEvent: { layout } }) => setHeight(layout.height || height)}>
@@ -50,7 +52,10 @@ export function ExplorerScreen({ route: { params = {} }, navigation }: TabProps<
       </View>
       {search ? (
         <ExplorerResults
-          {...controls}
+          view={params.view}
+          sort={params.sort}
+          radius={params.radius}
+          onChange={onChange}
           search={search}
           place={place}
           height={height}

@@ -49,13 +49,15 @@ export function ExpandingSheet({
   const { panHandlers } = useMemo(
     () =>
       PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
         onMoveShouldSetPanResponder: (_, { dy }) => Math.abs(dy) > DRAG_SLOP,
         onPanResponderMove: (_, { dy }) =>
           openness.setValue(Number(isExpanded) - dy / (expandedHeight - restingHeight)),
         onPanResponderTerminationRequest: () => false,
         onPanResponderEnd: (_, { dy }) => {
-          settle(dy < 0);
-          onChange(dy < 0);
+          const isOpen = Math.abs(dy) > DRAG_SLOP ? dy < 0 : isExpanded;
+          settle(isOpen);
+          onChange(isOpen);
         },
       }),
     [openness, isExpanded, restingHeight, expandedHeight, settle, onChange],
@@ -69,7 +71,7 @@ export function ExpandingSheet({
   return (
     <Animated.View style={[styles.dock, { height }]}>
       <Panel style={styles.panel}>
-        <View {...panHandlers}>
+        <View {...panHandlers} style={styles.handle}>
           <Touchable
             aria-label={t(isExpanded ? 'common:collapse' : 'common:expand')}
             onPress={() => onChange(!isExpanded)}
@@ -88,6 +90,7 @@ export function ExpandingSheet({
 const useStyles = themedStyles(({ colors }) => ({
   dock: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   panel: { flex: 1 },
+  handle: { zIndex: 1, userSelect: 'none' },
   grabber: {
     zIndex: 1,
     alignSelf: 'center',

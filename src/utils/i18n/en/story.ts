@@ -6,7 +6,7 @@ export const story = {
   strongest: 'Strongest',
   latest: 'Latest',
   away: '{{value}} {{unit}} away',
-  veryClose: 'Within 0.1 {{unit}}',
+  veryClose: 'within 0.1 {{unit}}',
   onThisDay: 'On this day',
   noneOnThisDay: 'None on record for {{day}}',
   season: { title: 'Season', peak: 'Most in {{period}}' },

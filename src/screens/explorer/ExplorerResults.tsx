@@ -73,7 +73,9 @@ export const ExplorerResults = memo(function ExplorerResults(props: Props): Reac
           <TornadoList search={search} order={order} picked={picked?.index} onChange={onChange} />
         )}
         {view === 'story' && <StoryView search={search} timeZone={place?.timeZone} onChange={onChange} />}
-        {view === 'outbreaks' && <OutbreakList picked={picked?.tornado} />}
+        {view === 'outbreaks' && (
+          <OutbreakList search={search} onChange={onChange} picked={picked?.tornado} />
+        )}
       </ExpandingSheet>
     </>
   );

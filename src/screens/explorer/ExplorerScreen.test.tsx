@@ -40,6 +40,11 @@ test('a famous outbreak puts each listed tornado on the map, and can be replayed
   await waitFor(() => expect(map.shown().replay).toBeTruthy(), PATIENCE);
 });
 
+test('a filter narrows the list of outbreaks', async () => {
+  await renderApp({ path: 'explorer?outbreak=all&from=1974-01-01&to=1974-12-31' });
+  expect(await screen.findByTestId('outbreak-row', {}, PATIENCE)).toHaveTextContent(/1974 Super Outbreak/);
+});
+
 test('a link to an outbreak that does not exist says so', async () => {
   await renderApp({ path: 'explorer?outbreak=1925-tri-state' });
   expect(

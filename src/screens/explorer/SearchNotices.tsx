@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { searchNotes } from '../../utils/tornadoes/searchNotes';
+import { isFiltered } from '../../utils/tornadoes/tornadoQuery';
 import { Button } from '../shared/components/Button';
 import { Notice } from '../shared/components/Notice';
 import type { ArchiveSearch } from '../shared/history/useArchiveSearch';
@@ -22,8 +23,7 @@ export function SearchNotices({ search, onChange }: SearchProps): ReactNode {
   const isEmpty = search.matches.count === 0;
   if (notes.length === 0 && !isEmpty) return null;
 
-  const { from, to, min, max, country } = search.query;
-  const isFiltered = (from ?? to ?? min ?? max ?? country) !== undefined;
+  const hasFilters = isFiltered(search.query);
   return (
     <View style={styles.notices}>
       {notes.map(note => (
@@ -33,9 +33,11 @@ export function SearchNotices({ search, onChange }: SearchProps): ReactNode {
         <Notice
           icon="magnify"
           title={t('explorer:empty.title')}
-          detail={t(isFiltered ? 'explorer:empty.filtered' : 'explorer:empty.unfiltered')}
+          detail={
+            hasFilters ? t('explorer:empty.filtered') : search.query.near && t('explorer:empty.unfiltered')
+          }
         >
-          {isFiltered && (
+          {hasFilters && (
             <Button look="text" label={t('explorer:empty.clear')} onPress={() => onChange(NO_FILTERS)} />
           )}
         </Notice>

@@ -19,46 +19,45 @@ export interface CircleTests {
 const RULER_ERROR_SCALE_KM = 5000;
 
 /**
- * Agrees with `distanceToPathKm`, but calls it only for the few paths that may graze the edge.
- * Tuples are indexed here because, without a JIT, destructuring one costs more than the sums.
+ * Agrees with `distanceToPathKm`, but calls it only for the few paths that graze the edge. The sums
+ * are written out because, without a JIT, each call or destructured tuple costs more than they do.
  */
 export function circleTests({ centre, radiusKm }: Circle): CircleTests {
   const { lat, lon } = centre;
   const { kx, ky } = new CheapRuler(lat);
   const doubtKm = radiusKm ** 2 / RULER_ERROR_SCALE_KM;
 
-  function isWithin(km: number, degreesEast: number, degreesNorth: number): boolean {
-    const eastKm = degreesEast * kx;
-    const northKm = degreesNorth * ky;
-    return Math.sqrt(eastKm * eastKm + northKm * northKm) <= km;
-  }
-
-  function mayTouch(bounds: Bounds): boolean {
-    return isWithin(radiusKm + doubtKm, gap(lon, bounds[0], bounds[2]), gap(lat, bounds[1], bounds[3]));
-  }
-
-  const isWellInside = (vertex: Position): boolean =>
-    isWithin(radiusKm - doubtKm, vertex[0] - lon, vertex[1] - lat);
-
-  function legMayTouch(to: Position, index: number, path: Position[]): boolean {
-    const from = path[index && index - 1] ?? to;
-    return mayTouch([from[0], from[1], to[0], to[1]]);
+  function isCrossedBy(path: Position[]): boolean {
+    let isGrazing = false;
+    for (let index = 0, from = path[0]; from; from = path[++index]) {
+      const to = path[index + 1] ?? from;
+      const x = (from[0] - lon) * kx;
+      const y = (from[1] - lat) * ky;
+      const dx = (to[0] - from[0]) * kx;
+      const dy = (to[1] - from[1]) * ky;
+      const share = -(x * dx + y * dy) / (dx * dx + dy * dy);
+      // A leg that is nearest at its far end is measured as the start of the next one.
+      const along = share > 0 && share < 1 ? share : 0;
+      const km = Math.hypot(x + dx * along, y + dy * along);
+      if (km <= radiusKm - doubtKm) return true;
+      isGrazing ||= km <= radiusKm + doubtKm;
+    }
+    return isGrazing && distanceToPathKm(centre, path) <= radiusKm;
   }
 
   return {
-    mayTouch,
+    mayTouch: bounds =>
+      Math.hypot(
+        Math.max(bounds[0] - lon, lon - bounds[2], 0) * kx,
+        Math.max(bounds[1] - lat, lat - bounds[3], 0) * ky,
+      ) <=
+      radiusKm + doubtKm,
     surrounds: bounds =>
-      isWithin(
-        radiusKm - doubtKm,
-        Math.max(lon - bounds[0], bounds[2] - lon),
-        Math.max(lat - bounds[1], bounds[3] - lat),
-      ),
-    isCrossedBy: path =>
-      path.some(isWellInside) || (path.some(legMayTouch) && distanceToPathKm(centre, path) <= radiusKm),
+      Math.hypot(
+        Math.max(lon - bounds[0], bounds[2] - lon) * kx,
+        Math.max(lat - bounds[1], bounds[3] - lat) * ky,
+      ) <=
+      radiusKm - doubtKm,
+    isCrossedBy,
   };
-}
-
-/** How far a value lies outside the range between two others, given in either order. */
-function gap(value: number, a: number, b: number): number {
-  return a < b ? Math.max(a - value, value - b, 0) : Math.max(b - value, value - a, 0);
 }

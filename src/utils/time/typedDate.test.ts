@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { readTypedDate } from './typedDate';
+import { readTypedDateRange } from './typedDateRange';
 
 test.each([
   '2011-04-27',
@@ -40,6 +41,15 @@ test.each([
   ['last spring', 'unreadable'],
 ])('does not guess at "%s"', (text, problem) => {
   expect(readTypedDate(text)).toBe(problem);
+});
+
+test.each([
+  ['2011', '2011', { from: '2011-01-01', to: '2011-12-31' }],
+  [' ', 'May 1999', { to: '1999-05-31' }],
+  ['2012', '2011', { edge: 'to', problem: 'reversed' }],
+  ['soon', '', { edge: 'from', problem: 'unreadable' }],
+])('reads the range "%s" to "%s" as %j', (from, to, range) => {
+  expect(readTypedDateRange({ from, to })).toEqual(range);
 });
 
 test('gives real days in order or a problem, whatever is typed', () => {

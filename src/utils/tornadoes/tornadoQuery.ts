@@ -18,3 +18,8 @@ export interface TornadoQuery {
   country?: Country;
   outbreakId?: string;
 }
+
+/** True if dates, ratings or a country narrow the search. */
+export function isFiltered({ from, to, min, max, country }: TornadoQuery): boolean {
+  return (from ?? to ?? min ?? max ?? country) !== undefined;
+}

@@ -1,15 +1,23 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import type { TornadoRecord } from '../../../utils/tornadoes/tornado';
+import { isFiltered } from '../../../utils/tornadoes/tornadoQuery';
 import { FamousOutbreaks } from '../../shared/history/FamousOutbreaks';
+import { SearchNotices, type SearchProps } from '../SearchNotices';
 import { TornadoRow } from '../TornadoRow';
 
-export function OutbreakList({ picked }: { picked: TornadoRecord | undefined }): ReactNode {
+/** With a filter set, only the outbreaks that have a match are listed. */
+export function OutbreakList({
+  search,
+  picked,
+  onChange,
+}: SearchProps & { picked?: TornadoRecord }): ReactNode {
   return (
     <>
       {picked && <TornadoRow tornado={picked} isPicked />}
       <ScrollView>
-        <FamousOutbreaks />
+        <FamousOutbreaks among={isFiltered(search.query) ? search.matches.column('outbreakId') : undefined} />
+        <SearchNotices search={search} onChange={onChange} />
       </ScrollView>
     </>
   );

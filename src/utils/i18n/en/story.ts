@@ -14,7 +14,7 @@ export const story = {
   bar: '{{period}}: {{value}}',
   thousands: '{{value}}k',
   hero: '{{tornadoes}} rated\n{{level}} or higher since {{year}}',
-  heroNotable: '{{tornadoes}},\n$t(tornadoes:notableOnly)',
+  heroNotable: 'Shows $t(tornadoes:notableOnly)',
   dayRange: '{{first}}–{{last}}',
   coverage: {
     notableTitle: 'Notable tornadoes only',

@@ -7,7 +7,7 @@ const MOORE = 'us-20130520-1956-3528n9763w';
 const OAKVILLE = 'ca-20070622-2355-4980n9793w';
 const SLOW = { timeout: 30_000 };
 
-const timeline = () => screen.getByRole('slider');
+const timeline = () => screen.getByRole('adjustable');
 const readout = () => timeline().props['aria-valuetext'];
 
 async function openReplay(link, options) {

@@ -27,7 +27,8 @@ export function sliderProps(fraction: number, onChange: (fraction: number) => vo
   return {
     accessible: true,
     tabIndex: 0,
-    role: 'slider',
+    // iOS gives VoiceOver no way to adjust a view with `role="slider"`. A browser reads this as a slider.
+    accessibilityRole: 'adjustable',
     'aria-valuemin': 0,
     'aria-valuemax': 100,
     'aria-valuenow': Math.round(fraction * 100),

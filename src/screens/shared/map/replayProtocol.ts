@@ -11,7 +11,7 @@ export interface ReplayTornado extends Passage {
   trailWidth: number;
 }
 
-export type ReplayWarning = MapArea & Pick<HistoricWarning, 'issuedMs' | 'expiresMs'>;
+type ReplayWarning = MapArea & Pick<HistoricWarning, 'issuedMs' | 'expiresMs'>;
 
 export interface Flyover {
   widthM: number | null;

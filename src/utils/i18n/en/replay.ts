@@ -27,7 +27,7 @@ export const replay = {
     title: 'Warnings along the path',
     archived: 'Archived · {{time}}',
     loading: 'Loading warnings',
-    noneOver: 'No archived warning covers the tornado at this moment',
+    noneOver: 'No archived warning here at this time',
     noneFound: 'The archive has no warning polygon along this path.',
     period: '{{from}} – {{to}}',
     inForce: 'On the map',

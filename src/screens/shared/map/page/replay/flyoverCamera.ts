@@ -21,10 +21,11 @@ export function addFlyoverCamera(stage: Stage): ReplayPart {
     map.keyboard,
   ];
 
+  const setFieldOfView = whenChanged((degrees: number) => map.setVerticalFieldOfView(degrees));
   const setFlying = whenChanged((isFlying: boolean) => {
     gestures.forEach(gesture => (isFlying ? gesture.disable() : gesture.enable()));
     if (isFlying) return;
-    map.setVerticalFieldOfView(flatFieldOfViewDeg);
+    setFieldOfView(flatFieldOfViewDeg);
     map.jumpTo({ pitch: 0, bearing: 0, padding: state.covered });
   });
 
@@ -36,7 +37,7 @@ export function addFlyoverCamera(stage: Stage): ReplayPart {
     const worldPerMetre = MercatorCoordinate.fromLngLat(center).meterInMercatorCoordinateUnits();
     const { scaleM } = funnelAt(flyover.widthM, fraction);
     const lowerByPx = 2 * footYPx - window.innerHeight;
-    map.setVerticalFieldOfView((2 * Math.atan(window.innerHeight / 2 / heightPx)) / RADIANS_PER_DEGREE);
+    setFieldOfView((2 * Math.atan(window.innerHeight / 2 / heightPx)) / RADIANS_PER_DEGREE);
     map.jumpTo({
       center,
       zoom: Math.log2(heightPx / (scaleM * worldPerMetre * worldSizePx(0))),

@@ -5,7 +5,7 @@ import type { Stage } from '../stage';
 import type { Moment, ReplayPart } from './moment';
 import { overlayIcon } from './overlayIcon';
 
-const SIZE_PX = { alone: 44, inOutbreak: 26 };
+const SIZE_PX = { alone: 44, inOutbreak: 20 };
 const ICON = `
   <circle r="22" fill="#93A3B5" opacity="0.3"/>
   <circle r="14" fill="#FFFFFF" stroke="#0B1118" stroke-opacity="0.55"/>

@@ -10,6 +10,6 @@ void main() {
   float below = max(horizon - p.y, 0.0);
   vec3 land = FAR_LAND * mix(0.6, 1.0, daylight);
   vec4 haze = paint(mix(land, horizonGlow(p.x), 0.16 + 0.7 * exp(-below * 24.0)), exp(min(0.09 - below, 0.0) * 13.0));
-  pixel = over(haze, paint(GLOOM, mix(0.42, 0.0, daylight) + 0.3 * smoothstep(0.4, 1.2, below)));
+  pixel = over(haze, paint(GLOOM, mix(0.34, 0.0, daylight) + 0.3 * smoothstep(0.4, 1.2, below)));
 }
 `;

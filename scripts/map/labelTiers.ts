@@ -9,8 +9,8 @@ import { readNorthAmerica } from './atlases';
 const ZOOMS = [3, 4, 5, 6, 7, 8, 9, 10, 11];
 const LAST_ZOOM = 11;
 const REGION_ZOOM = 4;
-/** The room that a name needs around it: about 52 pixels at zoom 0, halved at each zoom after. */
-const SPACING_KM = 3200;
+/** The room that a name needs around it: about 64 pixels at zoom 0, halved at each zoom after. */
+const SPACING_KM = 3900;
 const SIZES = ['city', 'town', 'village'] as const;
 
 function sizeOf({ population }: City): (typeof SIZES)[number] {

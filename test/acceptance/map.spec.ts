@@ -10,6 +10,28 @@ async function chooseStyle(page, name) {
   await page.getByRole('button', { name: 'Close' }).click();
 }
 
+test('every match is drawn, however short, with the strongest on top', async ({ page }) => {
+  await page.goto('/explorer?radius=all&from=2011-04-27&to=2011-04-27');
+  const frame = await mapFrame(page);
+  const total = parseInt(await page.getByTestId('explorer-count').textContent(), 10);
+  // From here most tracks are shorter than a pixel, and all lie on one tile.
+  await frame.evaluate(() => void mapPage.map.jumpTo({ center: [-87, 34], zoom: 1.5 }));
+
+  const drawnLevels = () =>
+    frame.evaluate(() =>
+      mapPage.map
+        .queryRenderedFeatures()
+        .filter(({ source }) => source === 'tracks')
+        .flatMap(({ geometry: { type, coordinates }, properties: { level } }) =>
+          Array(type.startsWith('Multi') ? coordinates.length : 1).fill(level ?? -1),
+        ),
+    );
+
+  await expect.poll(drawnLevels).toHaveLength(total);
+  const topmostFirst = await drawnLevels();
+  expect(topmostFirst).toEqual(topmostFirst.toSorted((a, b) => b - a));
+});
+
 test('offline, the bundled map shows counties and towns, and says that it needs a connection', async ({
   page,
 }) => {

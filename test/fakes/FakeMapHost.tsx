@@ -35,8 +35,6 @@ export function createFakeMap({ hasWebGl = true } = {}) {
     shown: () => pages.at(-1)?.input ?? {},
     messages: () => pages.at(-1)?.messages ?? [],
     say,
-    press: press =>
-      say({ type: 'press', press: { point: { lat: 0, lon: 0 }, reachKm: 1, ids: [], ...press } }),
     longPress: point => say({ type: 'longPress', point }),
     kill: () => act(async () => pages.at(-1).props.onLost()),
   };

@@ -23,8 +23,8 @@ interface Props {
 function captionOf(
   status: LiveRadar['frameStatus'],
   isDelayed: boolean,
-): 'loading' | 'frameFailed' | 'delayed' | 'age' {
-  if (status === undefined) return 'loading';
+): 'framePending' | 'frameFailed' | 'delayed' | 'age' {
+  if (status === undefined) return 'framePending';
   if (status === 'failed') return 'frameFailed';
   return isDelayed ? 'delayed' : 'age';
 }

@@ -56,6 +56,6 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.badge,
     overflow: 'hidden',
-    backgroundColor: `${colors.background}D0`,
+    backgroundColor: `${colors.background}E0`,
   },
 }));

@@ -78,8 +78,9 @@ export interface MapLook {
   /** The palette to draw with, which is the dark one over imagery. */
   scheme: Scheme;
   style: MapStyle;
-  /** The screen's own ground, which the map fades into behind the status bar. */
-  fadeColor: string;
+  /** The screen's own palette, for the scale bar and the fade behind the status bar. */
+  screenScheme: Scheme;
+  pixelRatio: number;
   isMetric: boolean;
   isMotionReduced: boolean;
 }

@@ -15,11 +15,12 @@ export function tileCredits(
   { look, tiles, hasTerrain, radar }: PageInput,
   status: TileStatus,
 ): TileLayer['credit'][] {
+  const isUp = (address?: string): boolean => address !== undefined && status[address] !== 'failed';
   const layers = [
-    look.style !== 'satellite' && tiles.streets,
-    ...(look.style === 'standard' ? [] : tiles.imagery),
+    look.style !== 'satellite' && isUp(tiles.streets?.address) && tiles.streets,
+    ...(look.style !== 'standard' && isUp(tiles.imagery[0].address) ? tiles.imagery : []),
     hasTerrain && status[tiles.terrain.address] === 'loaded' && tiles.terrain,
-    radar && { ...radar, address: radar.frames[radar.shown] ?? '' },
+    isUp(radar?.frames[radar.shown]) && radar,
   ];
-  return layers.flatMap(layer => (layer && status[layer.address] !== 'failed' ? [layer.credit] : []));
+  return layers.flatMap(layer => (layer ? [layer.credit] : []));
 }

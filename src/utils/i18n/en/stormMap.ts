@@ -12,6 +12,7 @@ export const stormMap = {
     pause: 'Pause on the newest radar frame',
     age: 'Radar · {{age}} ago',
     loading: 'Loading radar',
+    framePending: 'Radar not shown yet',
     frameFailed: 'This frame did not load',
     delayed: 'Radar is delayed · {{age}} old',
     failed: 'Radar not loaded',

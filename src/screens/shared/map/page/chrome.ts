@@ -1,5 +1,5 @@
 import { ScaleControl } from 'maplibre-gl';
-import { paletteOf } from './palette';
+import tokens from '../../theme/tokens.json';
 import type { Stage } from './stage';
 
 /** The scale bar and the fade behind the status bar, both of which page.css lays out. */
@@ -8,11 +8,10 @@ export function addChrome({ map, watch }: Stage): void {
   map.addControl(scale, 'bottom-left');
   watch(['look', 'covered', 'hasTerrain'], ({ look, covered, hasTerrain }) => {
     scale.setUnit(look.isMetric ? 'metric' : 'imperial');
-    const { label, labelHalo } = paletteOf(look);
+    const { background, textSecondary } = tokens.color[look.screenScheme];
     const variables = {
-      '--label': label,
-      '--halo': labelHalo,
-      '--fade': look.fadeColor,
+      '--ink': textSecondary,
+      '--plate': `${background}E0`,
       '--covered-top': `${covered.top}px`,
       '--covered-bottom': `${covered.bottom}px`,
       // A tilted view has no one scale.

@@ -52,6 +52,7 @@ function changesIn(message: AppMessage): Partial<PageInput> {
 }
 
 function openStage(map: MapLibreMap, input: PageInput): Stage {
+  map.setPixelRatio(input.look.pixelRatio);
   const stage = createStage(map, input);
   LAYERS.forEach(add => add(stage));
   return stage;

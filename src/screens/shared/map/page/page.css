@@ -25,8 +25,7 @@ body::after {
   position: absolute;
   inset: 0 0 auto;
   height: min(var(--covered-top), 136px);
-  background: linear-gradient(var(--fade) 60%, transparent);
-  opacity: 0.88;
+  background: linear-gradient(var(--plate) 60%, transparent);
   pointer-events: none;
 }
 
@@ -37,17 +36,22 @@ canvas {
   cursor: grab;
 }
 
-.maplibregl-ctrl-scale {
+.maplibregl-ctrl-bottom-left {
   display: var(--scale-display);
   position: absolute;
-  bottom: calc(var(--covered-bottom) + 28px);
-  left: 16px;
-  height: 4px;
-  border: 1px solid var(--label);
-  border-top: 0;
-  color: var(--label);
-  font: 11px/4px Inter-Medium;
-  text-indent: calc(100% + 6px);
-  text-shadow: 0 0 3px var(--halo);
+  bottom: calc(var(--covered-bottom) + 22px);
+  left: 12px;
+  padding: 6px 48px 6px 4px;
+  border-radius: 8px;
+  background: var(--plate);
   pointer-events: none;
+}
+
+.maplibregl-ctrl-scale {
+  height: 3px;
+  border: 1px solid;
+  border-top: 0;
+  color: var(--ink);
+  font: 10px/4px Inter-Medium;
+  text-indent: calc(100% + 6px);
 }

@@ -1,7 +1,5 @@
 import type { MapLibreMap } from 'maplibre-gl';
 
-const PIXEL_RATIO = Math.ceil(window.devicePixelRatio);
-
 /** Paints an icon the first time its name is asked for, with the origin at its centre. Returns the name. */
 export function sprite(
   map: MapLibreMap,
@@ -10,14 +8,15 @@ export function sprite(
   paint: (context: CanvasRenderingContext2D) => void,
 ): string {
   if (map.hasImage(name)) return name;
+  const pixelRatio = Math.ceil(map.getPixelRatio());
   const canvas = document.createElement('canvas');
-  canvas.width = width * PIXEL_RATIO;
-  canvas.height = height * PIXEL_RATIO;
+  canvas.width = width * pixelRatio;
+  canvas.height = height * pixelRatio;
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (context === null) throw new Error('The map page has no 2D canvas');
-  context.setTransform(PIXEL_RATIO, 0, 0, PIXEL_RATIO, canvas.width / 2, canvas.height / 2);
+  context.setTransform(pixelRatio, 0, 0, pixelRatio, canvas.width / 2, canvas.height / 2);
   paint(context);
-  map.addImage(name, context.getImageData(0, 0, canvas.width, canvas.height), { pixelRatio: PIXEL_RATIO });
+  map.addImage(name, context.getImageData(0, 0, canvas.width, canvas.height), { pixelRatio });
   return name;
 }
 

@@ -8,7 +8,7 @@ const RETRY_MS = 15 * SECOND_MS;
 
 const isRemote = (sourceId: unknown): sourceId is string => /^https?:/.test(String(sourceId));
 
-/** MapLibre raises no error for a 404. */
+/** MapLibre raises no error for a 404, and asking again would not help. */
 function isMissingTile({ tile }: Pick<MapSourceDataEvent, 'tile'>): boolean {
   return (tile as { state: string } | undefined)?.state === 'errored';
 }
@@ -23,6 +23,7 @@ function reload(map: MapLibreMap, address: string): void {
 /** Keeps `tileStatus`, and tries failed layers again. One stays failed until a try has gone through whole. */
 export function trackTileStatus({ map, state, update }: Stage): void {
   const failedThisTry = new Set<string>();
+  const worthRetrying = new Set<string>();
   const inUse = new Set<string>();
 
   function statusOf(address: string): TileStatus[string] {
@@ -43,9 +44,9 @@ export function trackTileStatus({ map, state, update }: Stage): void {
   }
 
   function retry(): void {
-    const addresses = [...failedThisTry];
     failedThisTry.clear();
-    addresses.forEach(address => reload(map, address));
+    worthRetrying.forEach(address => reload(map, address));
+    worthRetrying.clear();
   }
 
   function settle(address: string, hasFailed: boolean): void {
@@ -58,8 +59,9 @@ export function trackTileStatus({ map, state, update }: Stage): void {
     if (isRemote(event.sourceId) && event.tile) settle(event.sourceId, isMissingTile(event));
   });
   map.on('error', event => {
-    if ('sourceId' in event && isRemote(event.sourceId)) settle(event.sourceId, true);
-    else reportError(event.error);
+    if (!('sourceId' in event && isRemote(event.sourceId))) return reportError(event.error);
+    worthRetrying.add(event.sourceId);
+    settle(event.sourceId, true);
   });
   window.addEventListener('online', retry);
   setInterval(retry, RETRY_MS);

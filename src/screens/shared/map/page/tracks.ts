@@ -10,15 +10,15 @@ import { createDrawing } from './drawing';
 import { feature, geoJson, linesFeature } from './features';
 import type { Stage } from './stage';
 
-function layersOfLevel(source: string, level: RatingLevel | null, { scheme }: MapLook): LayerSpecification[] {
+function layersOfLevel(level: RatingLevel | null, { scheme }: MapLook): LayerSpecification[] {
   const { lineWidth, lineOpacity } = ratingColors(level);
   const color = ratingLineColor(level, scheme);
   const radius = lineWidth / 2 + 0.7;
   return [
     {
-      id: `${source}-touchdowns-${level}`,
+      id: `tracks-touchdowns-${level}`,
       type: 'circle',
-      source,
+      source: 'tracks',
       filter: ['all', ['==', ['get', 'level'], level], ['==', ['geometry-type'], 'Point']],
       paint: {
         'circle-color': color,
@@ -27,9 +27,9 @@ function layersOfLevel(source: string, level: RatingLevel | null, { scheme }: Ma
       },
     },
     {
-      id: `${source}-lines-${level}`,
+      id: `tracks-lines-${level}`,
       type: 'line',
-      source,
+      source: 'tracks',
       filter: ['all', ['==', ['get', 'level'], level], ['==', ['geometry-type'], 'LineString']],
       layout: { 'line-cap': 'round', 'line-join': 'round' },
       paint: {
@@ -41,9 +41,9 @@ function layersOfLevel(source: string, level: RatingLevel | null, { scheme }: Ma
   ];
 }
 
-/** The rating styles, strongest on top, for a source whose lines and points have a `level` property. */
-export function trackLayers(source: string, look: MapLook): LayerSpecification[] {
-  return [null, ...RATING_LEVELS].flatMap(level => layersOfLevel(source, level, look));
+/** Strongest on top. */
+function trackLayers(look: MapLook): LayerSpecification[] {
+  return [null, ...RATING_LEVELS].flatMap(level => layersOfLevel(level, look));
 }
 
 /** Two features a rating, not one a tornado, which would take twice as long to draw. */
@@ -65,6 +65,6 @@ export function addTracks({ map, watch }: Stage): void {
     source = geoJson(tracks.flatMap(featuresOf), { tolerance: 0, buffer: 8 });
   });
   watch(['tracks', 'look'], ({ tracks, look }) =>
-    draw(tracks ? { sources: { tracks: source }, layers: { tracks: trackLayers('tracks', look) } } : null),
+    draw(tracks ? { sources: { tracks: source }, layers: { tracks: trackLayers(look) } } : null),
   );
 }

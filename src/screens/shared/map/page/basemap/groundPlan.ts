@@ -3,7 +3,7 @@ import type { PageState } from '../stage';
 /** The parts of the state that `planGround` reads, and the palette. */
 export const GROUND_PARTS = ['look', 'tiles', 'tileStatus', 'hasTerrain'] satisfies (keyof PageState)[];
 
-export interface GroundPlan {
+interface GroundPlan {
   /** What the land and water are drawn from. Bundled shapes stand in until tiles arrive, and when any fail. */
   surface: 'bundled' | 'streets' | 'imagery';
   /** Borders and names, which only plain satellite imagery goes without. */

@@ -75,6 +75,7 @@ function townNames(map: MapLibreMap, { look, markers = [] }: PageState): LayerSp
     layout: {
       'symbol-sort-key': ['get', 'minZoom'],
       'icon-image': dot,
+      'icon-allow-overlap': true,
       'text-field': ['get', 'text'],
       'text-font': FONTS.regular,
       'text-size': ['interpolate', ['linear'], ['zoom'], 7, 11, 10, bySize(14, 13, 11.5)],

@@ -36,11 +36,12 @@ test('offline, the bundled map shows counties and towns, and says that it needs 
   page,
 }) => {
   await page.goto(`/storm-map?${at(moore)}&scenario=offline`);
+  const frame = await mapFrame(page);
 
   await expect.poll(() => townNames(page)).toContain('Chickasha');
   expect(await drawnFeatures(page, 'counties-line')).not.toEqual([]);
   await expect(page.getByTestId('map-needs-connection')).toContainText('Needs connection');
-  await expect((await mapFrame(page)).getByText(/^\d+\smi$/)).toBeVisible();
+  await expect(frame.getByText(/^\d+\smi$/)).toBeVisible();
 });
 
 test('imagery gives way to the bundled map while it fails, and comes back with the connection', async ({

@@ -2,17 +2,29 @@ import { execFile } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { relative } from 'node:path';
 import { promisify } from 'node:util';
+import { runCommand } from '../assets/command';
 
 const run = promisify(execFile);
 
 const HERMESC_FOLDERS: Partial<Record<NodeJS.Platform, string>> = { darwin: 'osx-bin', win32: 'win64-bin' };
 const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMESC_FOLDERS[process.platform] ?? 'linux64-bin'}/hermesc`;
-const NEVER_SHIPPED = /^(dev|test|scripts)\/|^src\/.*\.test\.tsx?$|^node_modules\/(react-dom|react-native-web)\//;
+const NEVER_SHIPPED =
+  /^(dev|test|scripts)\/|^src\/.*\.test\.tsx?$|^node_modules\/(react-dom|react-native-web)\//;
 
 async function bundle(platform: string): Promise<string> {
   const output = `out/bundles/${platform}.js`;
-  const options = { platform, dev: false, minify: false, 'entry-file': 'index.js', 'bundle-output': output, 'sourcemap-output': `${output}.map` };
-  await run('react-native', ['bundle', ...Object.entries(options).map(([name, value]) => `--${name}=${value}`)]);
+  const options = {
+    platform,
+    dev: false,
+    minify: false,
+    'entry-file': 'index.js',
+    'bundle-output': output,
+    'sourcemap-output': `${output}.map`,
+  };
+  await run('react-native', [
+    'bundle',
+    ...Object.entries(options).map(([name, value]) => `--${name}=${value}`),
+  ]);
 
   const { sources } = JSON.parse(readFileSync(`${output}.map`, 'utf8')) as { sources: string[] };
   const files = sources.map(source => relative('.', source));
@@ -35,4 +47,4 @@ async function main(): Promise<void> {
   await Promise.all(scripts.map(compile));
 }
 
-void main();
+runCommand(main);

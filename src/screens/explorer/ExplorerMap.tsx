@@ -22,16 +22,16 @@ const WIDE_FRAMES: Record<Country | 'both', Bounds> = {
 };
 
 interface Props extends Pick<ComponentProps<typeof MapView>, 'covered' | 'onPress' | 'onLongPress'> {
-  search: ArchiveSearch;
+  search: ArchiveSearch | undefined;
   placeName: string | undefined;
   picked: TrackedTornado | undefined;
 }
 
 /** Keeps its identity through a change of dates or rating, so that the map stays where the user put it. */
-function useFrame({ query: { near, country }, outbreak, matches }: ArchiveSearch): Bounds {
+function useFrame({ query: { near, country } = {}, outbreak, matches }: Partial<ArchiveSearch> = {}): Bounds {
   const nearFrame = useMemo(() => near && boundsAround(near.centre, near.radiusKm), [near]);
   const outbreakFrame = useMemo(
-    () => (outbreak && matches.count > 0 ? boundsOf(matches.encodedPaths().flatMap(decodePath)) : undefined),
+    () => (outbreak && matches?.count ? boundsOf(matches.encodedPaths().flatMap(decodePath)) : undefined),
     [outbreak, matches],
   );
   return nearFrame ?? outbreakFrame ?? WIDE_FRAMES[country ?? 'both'];
@@ -42,9 +42,9 @@ export function ExplorerMap({ search: latestSearch, placeName, picked, ...rest }
   const { colors } = useTheme();
   // The list shows a new search first.
   const search = useAfterPaint(latestSearch);
-  const { near } = search.query;
+  const near = search?.query.near;
 
-  const tracks = useMemo(() => trackSetOf(search.matches), [search.matches]);
+  const tracks = useMemo(() => search && trackSetOf(search.matches), [search]);
   const ring = useMemo(() => near && { ...near, label: format.distance(near.radiusKm).text }, [near, format]);
   const path = useMemo(() => picked && { line: tornadoPath(picked), color: colors.text }, [picked, colors]);
   const markers = useMemo(() => {

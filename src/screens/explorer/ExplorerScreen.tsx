@@ -25,7 +25,7 @@ function namesUnknownOutbreak({ query: { outbreakId = ANY_OUTBREAK }, outbreak }
 export function ExplorerScreen({ route: { params = {} }, navigation }: TabProps<'Explorer'>): ReactNode {
   const { t } = useWording();
   const { top } = useSafeAreaInsets();
-  const { search, hasCentre, place } = useExplorerSearch(params);
+  const { search, hasCentre, isNearby, place } = useExplorerSearch(params);
   const [isSearchingCity, setIsSearchingCity] = useState(false);
   // The window is a first guess, so that the rows need not wait for a layout.
   const [height, setHeight] = useState(useWindowDimensions().height);
@@ -50,7 +50,8 @@ export function ExplorerScreen({ route: { params = {} }, navigation }: TabProps<
           onSearchCity={searchCity}
         />
       </View>
-      {search ? (
+      {/* Nearby rows come before the map starts. A wider search is slow enough for the two to overlap. */}
+      {search || !isNearby ? (
         <ExplorerResults
           view={params.view}
           sort={params.sort}

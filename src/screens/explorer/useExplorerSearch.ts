@@ -10,6 +10,7 @@ import type { ExplorerParams } from './explorerParams';
 interface ExplorerSearch {
   search: ArchiveSearch | undefined;
   hasCentre: boolean;
+  isNearby: boolean;
   /** The centre by name. The search does not wait for it, and a point at sea has none. */
   place: Place | undefined;
 }
@@ -36,6 +37,7 @@ export function useExplorerSearch(params: ExplorerParams): ExplorerSearch {
   return {
     search: useArchiveSearch(query),
     hasCentre,
+    isNearby: near !== undefined,
     place: ownPoint.status === 'none' ? shownPlace : ownPoint.place,
   };
 }

@@ -29,7 +29,8 @@ function number(value: number, decimals = 0): string {
     minimumFractionDigits: decimals,
     maximumFractionDigits: decimals,
   }));
-  const rounded = Number(value.toFixed(decimals));
+  // 13.85 miles comes back from kilometers as 13.8497, and must still round up.
+  const rounded = Math.round(Number((value * 10 ** decimals).toFixed(2))) / 10 ** decimals;
   return (rounded < 0 ? '−' : '') + format.format(Math.abs(rounded));
 }
 

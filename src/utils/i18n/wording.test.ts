@@ -6,7 +6,7 @@ const canada = testWording({ region: 'CA', uses24HourClock: true }).format;
 const moore = [Date.parse('2013-05-20T19:56Z'), 'America/Chicago'];
 
 test('distances follow the wind unit', () => {
-  expect([us.distance(22.3, 1).text, us.width(1737.4).text, us.speed(10).text]).toEqual([
+  expect([us.distance(22.289, 1).text, us.width(1737.4).text, us.speed(10).text]).toEqual([
     '13.9 mi',
     '1,900 yd',
     '22 mph',

@@ -9,6 +9,7 @@ import { searchNameIndex } from '../../utils/places/nameIndex';
 import { namePoint } from '../../utils/places/namePoint';
 import { COUNTRIES, type City, type Country, type Locality } from '../../utils/places/place';
 import type { Assets } from '../ports';
+import { openFolder } from './openFolder';
 
 /** The last reaches a town from the top of the Arctic. */
 const LOCATE_RADII_KM = [20, 80, 300, 1500];
@@ -30,15 +31,9 @@ const overlap = (a: Bounds, b: Bounds): boolean =>
   a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
 
 export function createCities(assets: Assets): Cities {
-  const decoded = new Map<string, unknown>();
-
-  async function read<T>(piece: string, decode: (text: string) => T): Promise<T> {
-    if (!decoded.has(piece)) decoded.set(piece, decode(await assets.read(`cities/${piece}`)));
-    return decoded.get(piece) as T;
-  }
-
-  const readIndex = (): Promise<CityIndex> => read('index', text => JSON.parse(text) as CityIndex);
-  const readBorders = (): Promise<Borders> => read('borders', text => JSON.parse(text) as Borders);
+  const { read, json } = openFolder(assets, 'cities');
+  const readIndex = (): Promise<CityIndex> => json('index');
+  const readBorders = (): Promise<Borders> => json('borders');
 
   async function search(text: string): Promise<City[]> {
     const readings = readCityQuery(text);

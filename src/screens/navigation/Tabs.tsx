@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { ExplorerScreen } from '../explorer/ExplorerScreen';
+import { HomeScreen } from '../home/HomeScreen';
 import { useAlertBadge } from '../shared/alerts/useAlertBadge';
 import { Icon, type IconName } from '../shared/components/Icon';
 import { useWording } from '../shared/hooks/useWording';
 import { tokens, useTheme } from '../shared/theme/theme';
-import { AlertsScreen, ExplorerScreen, HomeScreen, OutlooksScreen, SettingsScreen } from './deferredScreens';
+import { AlertsScreen, OutlooksScreen, SettingsScreen } from './deferredScreens';
 import type { TabRoutes } from './routes';
 import { frameScreen } from './ScreenFrame';
 

@@ -1,16 +1,12 @@
 import { deferred } from '../shared/components/deferred';
 
-// Each screen's code is loaded when it is first opened.
+// Home and Explorer, where most visits begin, start with the app. These load when first opened.
 export const AlertDetailScreen = deferred(
   async () => (await import('../alertDetail/AlertDetailScreen')).AlertDetailScreen,
 );
 export const AlertsScreen = deferred(async () => (await import('../alerts/AlertsScreen')).AlertsScreen);
 export const AskScreen = deferred(async () => (await import('../ask/AskScreen')).AskScreen);
 export const EventScreen = deferred(async () => (await import('../event/EventScreen')).EventScreen);
-export const ExplorerScreen = deferred(
-  async () => (await import('../explorer/ExplorerScreen')).ExplorerScreen,
-);
-export const HomeScreen = deferred(async () => (await import('../home/HomeScreen')).HomeScreen);
 export const OutlooksScreen = deferred(
   async () => (await import('../outlooks/OutlooksScreen')).OutlooksScreen,
 );

@@ -9,10 +9,11 @@ export function deferred<Props extends object>(
   loadComponent: () => Promise<ComponentType<Props>>,
 ): ComponentType<Props> {
   let loaded: ComponentType<Props> | undefined;
-  const load = async (): Promise<void> => {
-    loaded ??= await loadComponent();
-  };
+  let loading: Promise<unknown> | undefined;
+  const load = (): Promise<unknown> => (loading ??= loadComponent().then(component => (loaded = component)));
   return function Deferred(props) {
+    // The hook would start it only after the first paint.
+    void load();
     useLoaded(load);
     return loaded && createElement(loaded, props);
   };

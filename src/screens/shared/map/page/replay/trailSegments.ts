@@ -2,10 +2,7 @@ import { MercatorCoordinate } from 'maplibre-gl';
 import type { Arrays } from 'twgl.js';
 import { timeAtKm, type Waypoint } from '../../../../../utils/replay/passage';
 import type { ReplayTornado } from '../../replayProtocol';
-
-function channels(hexColor: string): number[] {
-  return [1, 3, 5].map(at => parseInt(hexColor.slice(at, at + 2), 16) / 255);
-}
+import { channels } from '../gl';
 
 /** The attributes of `TRAIL_SHADERS`, one instance for each leg of each path. Times count from `zeroMs`. */
 export function trailSegments(tornadoes: ReplayTornado[], zeroMs: number): Arrays {

@@ -1,30 +1,12 @@
-import { MercatorCoordinate, type CustomRenderMethodInput, type MapLibreMap } from 'maplibre-gl';
-import {
-  createBufferInfoFromArrays,
-  createProgramInfo,
-  createVAOFromBufferInfo,
-  m4,
-  setUniforms,
-} from 'twgl.js';
+import { createBufferInfoFromArrays, createProgramInfo, createVAOFromBufferInfo, setUniforms } from 'twgl.js';
+import { projectionUniforms } from '../gl';
 import type { Stage } from '../stage';
 import type { Moment, ReplayPart } from './moment';
 import { TRAIL_SHADERS } from './shaders/trailShaders';
 import { trailSegments } from './trailSegments';
 import { whenChanged } from './whenChanged';
-import { worldSizePx } from './worldSize';
 
 const CORNERS = 4;
-
-/** Works from the centre of the view, since a shader's floats are too coarse for the whole world. */
-function projectionUniforms(map: MapLibreMap, { defaultProjectionData }: CustomRenderMethodInput): object {
-  const { x, y, z } = MercatorCoordinate.fromLngLat(map.getCenter(), map.getCenterElevation());
-  const centre = [x, y].map(Math.fround);
-  return {
-    centre,
-    matrix: m4.translate([...defaultProjectionData.mainMatrix], [...centre, z]),
-    worldPx: worldSizePx(map.getZoom()),
-  };
-}
 
 function createPainter(
   gl: WebGL2RenderingContext,

@@ -64,6 +64,18 @@ describe('coverage', () => {
     expect((await scoreAt(place)).hours.map(hour => hour.coverage)).toEqual(Array(6).fill(coverage));
   });
 
+  test('a model that has lost a layer gives way to the next, and is scored without it if none answers', async () => {
+    const { http, clock, scoreAt } = createTestPotential('severe');
+    http.reply('Helicity', '<ServiceException code="InvalidLayersParameter"/>');
+    expect(await scoreAt(toronto)).toMatchObject({ run: { model: 'gfs' }, isIncomplete: false });
+
+    http.on('nomads', DOWN);
+    clock.advance(6 * HOUR_MS);
+    const potential = await scoreAt(toronto);
+    expect(potential).toMatchObject({ run: { model: 'rdps' }, coverage: 'global', isIncomplete: true });
+    expect(subsByHour(potential, 'shear')).toEqual(Array(6).fill(null));
+  });
+
   test('makes no score of a watch, an outlook and reports alone', async () => {
     const { http, clock, scoreAt } = createTestPotential('severe');
     clock.advance(HOUR_MS);

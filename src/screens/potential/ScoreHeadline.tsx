@@ -44,7 +44,7 @@ function caption({ potential, hour, timeZone }: Props, { t, format }: Wording): 
 
 export function ScoreHeadline(props: Props): ReactNode {
   const wording = useWording();
-  const { score } = props.hour;
+  const { score, isIncomplete } = props.hour;
   const coverage = props.hour.coverage ?? 'none';
   return (
     <View style={styles.headline}>
@@ -57,6 +57,11 @@ export function ScoreHeadline(props: Props): ReactNode {
         <Tag label={wording.t(`potential:coverage.${coverage}`)} {...COVERAGE_LOOKS[coverage]} />
       </Row>
       <ScoreCaveat score={score} isFloorUnchecked={props.potential.isFloorUnchecked} variant="footnote" />
+      {isIncomplete && (
+        <Text variant="footnote" color="textSecondary">
+          {wording.t('potential:coverage.lowered')}
+        </Text>
+      )}
     </View>
   );
 }

@@ -6,7 +6,7 @@ export const SRH01_PER_SRH03 = 0.62;
 /** Espy's rule for the cloud base. */
 const LCL_M_PER_DEGREE = 125;
 
-type ModelValues = Omit<Air, 'lclM'> & { tempC: number };
+type ModelValues = Omit<Air, 'lclM'> & { tempC: number | null };
 
 /** No weather goes beyond these, on either side of zero. A model's "no data" codes do. */
 const LIMITS: [keyof ModelValues, number][] = [
@@ -21,15 +21,16 @@ const LIMITS: [keyof ModelValues, number][] = [
 /** Throws on a value that cannot be weather. */
 export function airFrom(values: ModelValues): Air {
   for (const [name, limit] of LIMITS) {
-    if (!(Math.abs(values[name]) <= limit)) throw new RangeError(`${name} is ${values[name]}`);
+    if (!(Math.abs(values[name] ?? 0) <= limit)) throw new RangeError(`${name} is ${values[name]}`);
   }
+  const { mlcape, mlcin, shear06Ms, srh01, tempC, dewpointC } = values;
   return {
     // The Canadian models write calm air as CAPE −1 and CIN +1.
-    mlcape: Math.max(values.mlcape, 0),
-    mlcin: -Math.abs(values.mlcin),
-    shear06Ms: values.shear06Ms,
-    srh01: values.srh01,
-    dewpointC: values.dewpointC,
-    lclM: LCL_M_PER_DEGREE * Math.max(values.tempC - values.dewpointC, 0),
+    mlcape: mlcape && Math.max(mlcape, 0),
+    mlcin: mlcin && -Math.abs(mlcin),
+    shear06Ms,
+    srh01,
+    dewpointC,
+    lclM: tempC === null || dewpointC === null ? null : LCL_M_PER_DEGREE * Math.max(tempC - dewpointC, 0),
   };
 }

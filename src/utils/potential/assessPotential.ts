@@ -1,7 +1,7 @@
 import type { Wording } from '../i18n/wording';
 import { isContiguousUs } from '../outlooks/contiguousUs';
 import { fetchedOf } from '../time/reading';
-import { coverageOf } from './coverage';
+import { coverageOf, lacksIngredient } from './coverage';
 import { describeIngredients } from './describeIngredients';
 import { environmentAt } from './environmentAt';
 import { forecastHours } from './modelHour';
@@ -10,22 +10,25 @@ import { lastValue, type Situation } from './potentialSources';
 import { scoreEnvironment } from './score';
 import { FLOOR_SCORE, warningFloor } from './warningFloor';
 
+const FLOOR_ALONE = { score: FLOOR_SCORE, coverage: null, isIncomplete: false, ingredients: [], run: null };
+
 function scoreHour(situation: Situation, startMs: number, wording: Wording): HourScore | null {
   const { place, sources, alerts, nowMs } = situation;
   const timeMs = Math.max(startMs, nowMs);
   const floor = warningFloor(alerts, timeMs);
   const modelHours = [lastValue(sources.model), ...(lastValue(sources.forecast) ?? [])];
   const hour = modelHours.find(candidate => candidate?.timeMs === startMs);
-  if (hour === undefined)
-    return floor && { startMs, score: FLOOR_SCORE, coverage: null, ingredients: [], run: null, floor };
+  if (hour === undefined) return floor && { ...FLOOR_ALONE, startMs, floor };
 
   const environment = environmentAt(situation, hour, timeMs);
   const { score, subScores } = scoreEnvironment(environment);
   const expectsReports = isContiguousUs(place);
+  const isIncomplete = lacksIngredient(subScores, expectsReports);
   return {
     startMs,
     score: floor ? Math.max(score, FLOOR_SCORE) : score,
-    coverage: coverageOf(hour.model, subScores, expectsReports),
+    coverage: coverageOf(hour.model, isIncomplete),
+    isIncomplete,
     ingredients: describeIngredients({ environment, subScores, expectsReports }, wording),
     run: { model: hour.model, runMs: hour.runMs },
     floor,

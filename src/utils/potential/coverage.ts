@@ -1,5 +1,5 @@
 import type { ModelName } from './modelHour';
-import type { EnvironmentScore } from './score';
+import type { SubScores } from './score';
 
 export type Coverage = 'full' | 'regional' | 'global';
 
@@ -12,12 +12,11 @@ const MODEL_COVERAGE: Record<ModelName, Coverage> = {
 
 const ONE_LEVEL_DOWN: Record<Coverage, Coverage> = { full: 'regional', regional: 'global', global: 'global' };
 
-/** A missing ingredient costs a level. Where no reports are published, the model's level already allows for that. */
-export function coverageOf(
-  model: ModelName,
-  { lift, reports }: EnvironmentScore['subScores'],
-  expectsReports: boolean,
-): Coverage {
-  const isIncomplete = lift === null || (expectsReports && reports === null);
+/** Where no reports are published, the model's level already allows for their absence. */
+export function lacksIngredient({ reports, ...others }: SubScores, expectsReports: boolean): boolean {
+  return Object.values(others).includes(null) || (expectsReports && reports === null);
+}
+
+export function coverageOf(model: ModelName, isIncomplete: boolean): Coverage {
   return isIncomplete ? ONE_LEVEL_DOWN[MODEL_COVERAGE[model]] : MODEL_COVERAGE[model];
 }

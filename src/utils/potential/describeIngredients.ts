@@ -6,13 +6,14 @@ import type { Environment, NearbyReport } from './environment';
 import { modelStorms, strongestLift } from './lift';
 import type { Ingredient } from './potentialScore';
 import { REPORT_REACH_KM, weighReports } from './reports';
-import { INGREDIENT_KEYS, type EnvironmentScore, type IngredientKey } from './score';
+import { INGREDIENT_KEYS, type IngredientKey, type SubScores } from './score';
 
-type Description = Pick<Ingredient, 'value' | 'unit' | 'text'>;
+type Measure = Pick<Ingredient, 'value' | 'unit'>;
+type Description = Measure & Pick<Ingredient, 'text'>;
 
 interface ScoredEnvironment {
   environment: Environment;
-  subScores: EnvironmentScore['subScores'];
+  subScores: SubScores;
   expectsReports: boolean;
 }
 
@@ -88,20 +89,24 @@ export function describeIngredients(
   wording: Wording,
 ): Ingredient[] {
   const { t, format } = wording;
-  const air = (key: AirIngredient, value: string, unit: string): Description => ({
-    value,
-    unit,
-    text: airSentence(key, environment, wording),
-  });
-  const shear = format.speed(environment.shear06Ms);
+  const air = (
+    key: AirIngredient,
+    amount: number | null,
+    measure: (amount: number) => Measure,
+  ): Description =>
+    amount === null || subScores[key] === null
+      ? named(t('potential:unavailable'), t('potential:air.missing'))
+      : { ...measure(amount), text: airSentence(key, environment, wording) };
   const descriptions: Record<IngredientKey, Description> = {
-    instability: air(
-      'instability',
-      format.number(Math.round(environment.mlcape / 10) * 10),
-      t('potential:capeUnit'),
-    ),
-    shear: air('shear', shear.value, shear.unit),
-    moisture: air('moisture', format.temperature(environment.dewpointC), t('potential:dewPoint')),
+    instability: air('instability', environment.mlcape, cape => ({
+      value: format.number(Math.round(cape / 10) * 10),
+      unit: t('potential:capeUnit'),
+    })),
+    shear: air('shear', environment.shear06Ms, shearMs => format.speed(shearMs)),
+    moisture: air('moisture', environment.dewpointC, dewpointC => ({
+      value: format.temperature(dewpointC),
+      unit: t('potential:dewPoint'),
+    })),
     lift: describeLift(environment, wording),
     reports: environment.reports
       ? describeReports(environment.reports, wording)

@@ -1,19 +1,19 @@
 import type { RiskCategory } from '../outlooks/outlook';
 import type { ReportKind } from '../outlooks/stormReport';
 
-/** The state of the air, in the same terms whichever model it came from. */
+/** The state of the air, in the same terms whichever model it came from. Null is unknown. */
 export interface Air {
   /** Mixed-layer convective available potential energy, J/kg. */
-  mlcape: number;
+  mlcape: number | null;
   /** Mixed-layer convective inhibition, J/kg: zero or less. */
-  mlcin: number;
+  mlcin: number | null;
   /** Bulk shear from the ground to 6 km, m/s. */
-  shear06Ms: number;
+  shear06Ms: number | null;
   /** Storm-relative helicity from the ground to 1 km, m²/s². */
-  srh01: number;
-  dewpointC: number;
+  srh01: number | null;
+  dewpointC: number | null;
   /** Cloud base (lifting condensation level) above the ground. */
-  lclM: number;
+  lclM: number | null;
 }
 
 /** A model's own sign of storms near the place. Each model gives some of these. */
@@ -21,7 +21,7 @@ export interface StormSigns {
   maxReflectivityDbz?: number;
   /** From 2 to 5 km, m²/s². */
   maxUpdraftHelicity?: number;
-  thunderPct?: number;
+  thunderPct?: number | null;
 }
 
 export type ModelEnvironment = Air & StormSigns;

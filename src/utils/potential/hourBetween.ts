@@ -1,4 +1,4 @@
-import type { Air } from './environment';
+import type { ModelEnvironment } from './environment';
 import type { ModelHour } from './modelHour';
 import { ramp } from './ramp';
 
@@ -10,21 +10,22 @@ export function hourBetween(steps: ModelSteps, timeMs: number): ModelHour {
   const before = steps.filter(step => step.timeMs <= timeMs).pop() ?? steps[0];
   const after = steps.find(step => step.timeMs >= timeMs) ?? before;
   const share = ramp(timeMs, before.timeMs, after.timeMs);
-  const mix = (from: number, to: number): number => from + share * (to - from);
-  const air = (name: keyof Air): number => mix(before.environment[name], after.environment[name]);
-  const thunderFrom = before.environment.thunderPct ?? after.environment.thunderPct;
+  const mix = (name: keyof ModelEnvironment): number | null => {
+    const from = before.environment[name] ?? null;
+    const to = after.environment[name] ?? null;
+    return from === null || to === null ? (from ?? to) : from + share * (to - from);
+  };
   return {
     ...before,
     timeMs,
     environment: {
-      mlcape: air('mlcape'),
-      mlcin: air('mlcin'),
-      shear06Ms: air('shear06Ms'),
-      srh01: air('srh01'),
-      dewpointC: air('dewpointC'),
-      lclM: air('lclM'),
-      thunderPct:
-        thunderFrom === undefined ? undefined : mix(thunderFrom, after.environment.thunderPct ?? thunderFrom),
+      mlcape: mix('mlcape'),
+      mlcin: mix('mlcin'),
+      shear06Ms: mix('shear06Ms'),
+      srh01: mix('srh01'),
+      dewpointC: mix('dewpointC'),
+      lclM: mix('lclM'),
+      thunderPct: mix('thunderPct'),
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { RiskCategory } from '../outlooks/outlook';
 import { airFactors } from './airIngredients';
 import type { Environment, StormSigns } from './environment';
+import { isKnown } from './isKnown';
 import { ramp } from './ramp';
 
 // Every value in this file is our own judgment. The storm cases cannot test them.
@@ -34,10 +35,10 @@ export function modelStorms({
   maxUpdraftHelicity = 0,
   thunderPct,
 }: StormSigns): number | null {
-  if (maxReflectivityDbz !== undefined) {
+  if (isKnown(maxReflectivityDbz)) {
     return 0.6 * ramp(maxReflectivityDbz, 20, 50) + 0.4 * ramp(maxUpdraftHelicity, 25, 100);
   }
-  return thunderPct === undefined ? null : 0.6 * ramp(thunderPct, 10, 60);
+  return isKnown(thunderPct) ? 0.6 * ramp(thunderPct, 10, 60) : null;
 }
 
 /** Snow and storms above cold air show on a model's radar too, so it counts only as far as there is fuel. */
@@ -60,6 +61,6 @@ export function strongestLift(environment: Environment): LiftSign | null {
     ['category', outlookCategory && CATEGORY_LIFT[outlookCategory]],
     ['model', modelLift(environment)],
   ];
-  const known = signs.flatMap(([source, sub]) => (typeof sub === 'number' ? { source, sub } : []));
+  const known = signs.flatMap(([source, sub]) => (isKnown(sub) ? { source, sub } : []));
   return known.sort((a, b) => b.sub - a.sub)[0] ?? null;
 }

@@ -18,6 +18,8 @@ export interface HourScore {
   startMs: number;
   score: number;
   coverage: Coverage | null;
+  /** An ingredient is missing, which puts `coverage` a level under the model's own. */
+  isIncomplete: boolean;
   ingredients: Ingredient[];
   run: Pick<ModelHour, 'model' | 'runMs'> | null;
   /** The tornado warning that holds the score at 8 or more. */

@@ -39,6 +39,24 @@ test('shares out the weight of a missing ingredient, but not of one that is zero
   expect(scoreWith({ ...noLift, reports: null })).toMatchObject({ score: 10, subScores: { lift: null } });
 });
 
+test.each([
+  ['mlcape', 'instability', 0.3],
+  ['shear06Ms', 'shear', 0.3],
+  ['srh01', 'shear', 0.3],
+  ['dewpointC', 'moisture', 0.2],
+  ['lclM', 'moisture', 0.2],
+])('an unknown %s is not zero: %s is missing', (name, ingredient, weight) => {
+  for (const unknown of [null, undefined, NaN]) {
+    const { unrounded, subScores } = scoreWith({ [name]: unknown });
+    expect(subScores[ingredient]).toBeNull();
+    expect(unrounded).toBeCloseTo(1 + (9 * (0.8 - weight)) / (1 - weight));
+  }
+});
+
+test.each([null, undefined, NaN])('a CIN of %s is no cap', mlcin => {
+  expect(scoreWith({ mlcin })).toEqual(scoreWith({ mlcin: 0 }));
+});
+
 test('signs of one threat do not add up, nor do reports of one storm', () => {
   const signs = { watch: 'severe', discussion: 'severe', outlookCategory: 'ENH', tornadoProbabilityPct: 10 };
   expect(scoreWith(signs).subScores.lift).toBe(0.7);
@@ -62,7 +80,11 @@ test.each([
 });
 
 test('the score is an integer from 1 to 10 whatever it is given', () => {
-  const number = fc.oneof(fc.double(), fc.integer({ min: -400, max: 4000 }), fc.constant(NaN));
+  const number = fc.oneof(
+    fc.double(),
+    fc.integer({ min: -400, max: 4000 }),
+    fc.constantFrom(NaN, null, undefined),
+  );
   const inputs = fc.record({
     ...Object.fromEntries(Object.keys(primed).map(name => [name, number])),
     outlookCategory: fc.constantFrom(null, ...RISK_CATEGORIES),
@@ -99,6 +121,7 @@ test.each([
   ['instability', { shear06Ms: 5 }, /strong updrafts, but weak winds aloft/],
   ['instability', { mlcape: 0 }, /^Stable air/],
   ['moisture', { lclM: 2900 }, /^Cloud bases are higher/],
+  ['moisture', { lclM: null }, /other ingredients count for more/],
   ['lift', {}, /no storms forming/],
   ['lift', { discussion: 'other' }, /no storms forming/],
   ['lift', { mlcape: 0, maxReflectivityDbz: 45 }, /precipitation, but/],

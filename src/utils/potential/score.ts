@@ -1,5 +1,6 @@
 import { airSubScores } from './airIngredients';
 import type { Environment } from './environment';
+import { isKnown } from './isKnown';
 import { strongestLift } from './lift';
 import { weighReports } from './reports';
 
@@ -15,28 +16,34 @@ export const WEIGHTS: Record<IngredientKey, number> = {
   reports: 0.1,
 };
 
-export interface EnvironmentScore {
+/** Each from 0 to 1, or null for a missing ingredient. */
+export type SubScores = Record<IngredientKey, number | null>;
+
+interface EnvironmentScore {
   /** An integer from 1 to 10. */
   score: number;
   unrounded: number;
-  /** Each from 0 to 1, or null for a missing ingredient. */
-  subScores: Record<IngredientKey, number | null>;
+  subScores: SubScores;
 }
 
-/** 1 + 9 × Σ weight × sub-score, rounded. The others share a missing ingredient's weight in proportion. */
+/** Σ weight × sub-score. The others share a missing ingredient's weight in proportion. */
+export function weightedSum(subScores: Partial<SubScores>): number {
+  let sum = 0;
+  let missingWeight = 0;
+  for (const key of INGREDIENT_KEYS) {
+    const sub = subScores[key];
+    if (isKnown(sub)) sum += WEIGHTS[key] * sub;
+    else missingWeight += WEIGHTS[key];
+  }
+  return sum === 0 ? 0 : sum / (1 - missingWeight);
+}
+
 export function scoreEnvironment(inputs: Environment): EnvironmentScore {
   const subScores = {
     ...airSubScores(inputs),
     lift: strongestLift(inputs)?.sub ?? null,
     reports: inputs.reports ? (weighReports(inputs.reports)[0]?.sub ?? 0) : null,
   };
-  let sum = 0;
-  let missingWeight = 0;
-  for (const key of INGREDIENT_KEYS) {
-    const sub = subScores[key];
-    if (sub === null) missingWeight += WEIGHTS[key];
-    else sum += WEIGHTS[key] * sub;
-  }
-  const unrounded = 1 + (9 * sum) / (1 - missingWeight);
+  const unrounded = 1 + 9 * weightedSum(subScores);
   return { score: Math.min(Math.max(Math.round(unrounded), 1), 10), unrounded, subScores };
 }

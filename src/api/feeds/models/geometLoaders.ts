@@ -23,7 +23,7 @@ export const rdpsLoader: ModelLoader = {
         }),
     );
     const steps: ModelSteps = [first];
-    if ([first.environment, ...capes].some(({ mlcape }) => mlcape > NO_STORM_CAPE)) {
+    if ([first.environment, ...capes].some(({ mlcape }) => (mlcape ?? 0) > NO_STORM_CAPE)) {
       for (const aheadMs of RDPS_FULL_STEPS_MS) {
         steps.push(await readGeometStep(feeds, { ...run, timeMs: first.timeMs + aheadMs }));
       }

@@ -3,6 +3,7 @@ import type { ModelHour } from '../../../utils/potential/modelHour';
 import { HOUR_MS } from '../../../utils/time/durations';
 import { fetchGeometValue, type GeometQuery, type GeometValue } from '../../providers/geomet/geometClient';
 import { GEOMET_MODELS, SHEAR06_PER_WIND_ALOFT, type GeometInput } from '../../providers/geomet/geometModels';
+import { toFailure } from '../../transport/SourceError';
 import type { Feed, Feeds } from '../feed';
 import { freshValue } from '../freshValue';
 import { vicinityKey } from '../vicinity';
@@ -23,24 +24,26 @@ export async function readGeometValue(feeds: Feeds, query: GeometQuery): Promise
   return freshValue(await feeds.read(valueFeed, query, { force: runMs !== undefined }));
 }
 
-/** All seven layers at one time step, kept on the run of the first. The score can do without two of them. */
+/** A layer that is renamed or has no value is absent. A lost connection fails the step, to be tried again. */
+function absentLayer(error: unknown): null {
+  if (toFailure(error).kind !== 'malformed') throw error;
+  return null;
+}
+
+/** All seven layers at one time step, kept on the run of the first. CIN and thunder never fail it. */
 export async function readGeometStep(feeds: Feeds, step: Omit<GeometQuery, 'input'>): Promise<ModelHour> {
   const { model, timeMs } = step;
   const { amount: mlcape, runMs } = await readGeometValue(feeds, { ...step, input: 'cape' });
   const read = async (input: GeometInput): Promise<number> =>
     (await readGeometValue(feeds, { ...step, input, runMs })).amount;
-  const [windAloft, lowWinds, dewpointC, tempC, mlcin, thunderPct] = await Promise.all([
-    read('windAloft'),
-    read('lowWinds'),
-    read('dewpoint'),
-    read('temp'),
-    read('cin').catch(() => 0),
-    read('thunder').catch(() => undefined),
+  const [shear06Ms, srh01, dewpointC, tempC, mlcin, thunderPct] = await Promise.all([
+    read('windAloft').then(speedMs => SHEAR06_PER_WIND_ALOFT * speedMs, absentLayer),
+    read('lowWinds').then(GEOMET_MODELS[model].srh01, absentLayer),
+    read('dewpoint').catch(absentLayer),
+    read('temp').catch(absentLayer),
+    read('cin').catch(() => null),
+    read('thunder').catch(() => null),
   ]);
-  const winds = {
-    shear06Ms: SHEAR06_PER_WIND_ALOFT * windAloft,
-    srh01: GEOMET_MODELS[model].srh01(lowWinds),
-  };
-  const environment = { ...airFrom({ mlcape, mlcin, tempC, dewpointC, ...winds }), thunderPct };
+  const environment = { ...airFrom({ mlcape, mlcin, shear06Ms, srh01, tempC, dewpointC }), thunderPct };
   return { model, runMs, timeMs, environment };
 }

@@ -1,4 +1,5 @@
 import type { Locality } from '../../../utils/places/place';
+import { hasAllIngredients } from '../../../utils/potential/airIngredients';
 import {
   floorToHours,
   FORECAST_HOURS,
@@ -22,22 +23,31 @@ const LOADERS: Record<ModelName, ModelLoader> = {
   gdps: gdpsLoader,
 };
 
-async function firstToAnswer<T>(
+const isComplete = (answer: ModelHour | ModelHour[]): boolean =>
+  [answer].flat().every(hour => hasAllIngredients(hour.environment));
+
+/** The first model to answer with every ingredient, or failing that the first to answer at all. */
+async function bestAnswer<Answer extends ModelHour | ModelHour[]>(
   [model, ...fallbacks]: ModelName[],
-  load: (model: ModelName) => Promise<T>,
-): Promise<T> {
+  load: (model: ModelName) => Promise<Answer>,
+): Promise<Answer> {
   if (model === undefined) throw new SourceError({ kind: 'notCovered' });
-  return fallbacks.length === 0 ? load(model) : load(model).catch(() => firstToAnswer(fallbacks, load));
+  if (fallbacks.length === 0) return load(model);
+  const answer = await load(model).catch(() => null);
+  if (answer === null) return bestAnswer(fallbacks, load);
+  if (isComplete(answer)) return answer;
+  const next = await bestAnswer(fallbacks, load).catch(() => answer);
+  return isComplete(next) ? next : answer;
 }
 
-/** The current hour, from the first model of the place's chain that answers. */
+/** The current hour, from the place's chain of models. */
 export const modelNowFeed: Feed<Locality, ModelHour> = {
   freshMs: HOUR_MS,
   keepMs: HOUR_MS,
   key: place => `modelNow/${vicinityKey(place)}`,
   dueAtMs: ({ value }) => value.timeMs + HOUR_MS,
   load: (place, { feeds, clock, modelChains }) =>
-    firstToAnswer(chainFor(place, modelChains), model =>
+    bestAnswer(chainFor(place, modelChains), model =>
       LOADERS[model].firstHour(feeds, coarsePoint(place), floorToHours(clock.nowMs())),
     ),
 };
@@ -52,7 +62,7 @@ export const modelForecastFeed: Feed<Locality, ModelHour[]> = {
     const point = coarsePoint(place);
     const now = freshValue(await feeds.read(modelNowFeed, place, { force: true }));
     const chain = chainFor(place, modelChains);
-    const later = await firstToAnswer(chain.slice(chain.indexOf(now.model)), async model => {
+    const later = await bestAnswer(chain.slice(chain.indexOf(now.model)), async model => {
       const first = model === now.model ? now : await LOADERS[model].firstHour(feeds, point, now.timeMs);
       return LOADERS[model].laterHours(feeds, point, first);
     });

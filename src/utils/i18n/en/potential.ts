@@ -30,6 +30,7 @@ export const potential = {
     regional: 'Regional coverage',
     global: 'Global fallback',
     none: 'No model data',
+    lowered: 'An ingredient is missing, so coverage is one level lower.',
   },
   failed: {
     score: 'Tornado potential unavailable',
@@ -56,6 +57,7 @@ export const potential = {
   capeUnit: 'J/kg',
   dewPoint: 'dew point',
   air: {
+    missing: 'No model gave this in full, so the other ingredients count for more.',
     alone: '{{state}}.',
     but: '{{state}}, but {{limit}}.',
     and: '{{state}}, and {{limit}}.',

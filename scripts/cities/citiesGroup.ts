@@ -19,8 +19,8 @@ function splitIntoAreas(towns: City[]): City[][] {
 }
 
 /** An entry for each spelling of the name, from each of its words on. */
-function nameEntries(name: string, row: string): Set<string> {
-  const entries = spellings(name)
+function nameEntries(city: City, row: string): Set<string> {
+  const entries = spellings(city)
     .map(nameWords)
     .flatMap(words =>
       words.map((_word, at) =>
@@ -33,7 +33,7 @@ function nameEntries(name: string, row: string): Set<string> {
 function nameIndexes(cities: City[], timeZones: string[]): AssetFiles {
   const files: AssetFiles = Object.fromEntries([...INITIALS].map(initial => [`names-${initial}`, '']));
   for (const city of cities) {
-    for (const entry of nameEntries(city.name, encodeCity(city, timeZones))) {
+    for (const entry of nameEntries(city, encodeCity(city, timeZones))) {
       files[`names-${entry.trimStart().charAt(0)}`] += entry;
     }
   }
@@ -42,10 +42,10 @@ function nameIndexes(cities: City[], timeZones: string[]): AssetFiles {
 
 async function build(): Promise<AssetFiles> {
   // Loaded late, so that a run with nothing to rebuild does not pay for the zone map and the borders.
-  const { loadCities, loadCityTable } = await import('./loadCities');
+  const { loadCities, loadCityParts, loadCityTable } = await import('./loadCities');
   const { cutBorders } = await import('./borders');
   const timeZones = [...new Set(loadCityTable().map(city => city.timeZone))];
-  const areas = splitIntoAreas(loadCities());
+  const areas = splitIntoAreas([...loadCities(), ...loadCityParts()]);
   const index: CityIndex = { timeZones, areas: areas.map(towns => boundsOf(towns.map(toPosition))) };
   const encodeArea = (towns: City[]): string => towns.map(town => encodeCity(town, timeZones)).join('\n');
   return {

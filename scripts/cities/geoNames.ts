@@ -1,7 +1,17 @@
 import { readFileSync } from 'node:fs';
 import { tableCity, type TableCity } from './tableCity';
 
-const COLUMN = { name: 1, lat: 4, lon: 5, feature: 7, country: 8, region: 10, population: 14, timeZone: 17 };
+const COLUMN = {
+  name: 1,
+  lat: 4,
+  lon: 5,
+  feature: 7,
+  country: 8,
+  region: 10,
+  county: 11,
+  population: 14,
+  timeZone: 17,
+};
 
 /** GeoNames numbers the provinces from 1, and skips 6. */
 const PROVINCES = ['', 'AB', 'BC', 'MB', 'NB', 'NL', '', 'NS', 'ON', 'PE', 'QC', 'SK', 'YT', 'NT', 'NU'];
@@ -15,6 +25,9 @@ const WRONG_ZONES = [
   'West Wendover NV',
   'LeChee AZ',
 ];
+
+/** Districts that GeoNames lists as towns. In the U.S. the census list tells which those are. */
+const CANADIAN_DISTRICTS = ['West End BC', 'Arbutus Ridge BC', 'Ladner BC', 'Okanagan BC', 'Willowdale ON'];
 
 export function provinceCode(geoNamesNumber: string): string {
   const code = PROVINCES[Number(geoNamesNumber)];
@@ -37,11 +50,12 @@ function parseLine(line: string): TableCity {
   return tableCity({
     name,
     region,
+    county: cell('country') === 'US' ? cell('county') : undefined,
     lat: Number(cell('lat')),
     lon: Number(cell('lon')),
     population: Number(cell('population')) || null,
     timeZone: WRONG_ZONES.includes(`${name} ${region}`) ? undefined : cell('timeZone'),
-    isNeighborhood: cell('feature') === 'PPLX',
+    isNeighborhood: cell('feature') === 'PPLX' || CANADIAN_DISTRICTS.includes(`${name} ${region}`),
   });
 }
 

@@ -6,18 +6,14 @@ import { distanceToPathKm } from '../../../src/utils/geo/distance';
 import { placeLabel, type City } from '../../../src/utils/places/place';
 import type { TornadoEvent } from '../../../src/utils/tornadoes/tornado';
 import { tornadoPath } from '../../../src/utils/tornadoes/tornadoPath';
+import { radiusKm } from '../../cities/cityLimits';
 import type { Site } from '../importers/report';
 
 const REACHES_KM = [12, 30, 100, 500, 3000];
-const PEOPLE_PER_KM2 = 1000;
 
 type Located = Pick<TornadoEvent, 'country' | 'start' | 'end' | 'trackGeo'>;
 
 type Gazetteer = (tornado: Located, site: Site) => Pick<TornadoEvent, 'nearPlace' | 'timeZone'>;
-
-function radiusKm({ population }: City): number {
-  return Math.sqrt((population ?? 0) / PEOPLE_PER_KM2 / Math.PI);
-}
 
 /** Gives a tornado the place that it is titled after, and the time zone of its touchdown. */
 export function createGazetteer(towns: City[]): Gazetteer {

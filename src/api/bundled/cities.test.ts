@@ -14,6 +14,14 @@ describe('searching', () => {
     ['Moore Montana', 'Moore, MT'],
     ['Moore, Okla.', 'Moore, OK'],
     ['Moore, TX, U.S.A.', 'Moore, TX'],
+    ['\u00a0Moore,\u202fOK 73160-1234\n', 'Moore, OK'],
+    ['London, ON N6A 4L9, Canada', 'London, ON'],
+    ['Charleston, W.Va.', 'Charleston, WV'],
+    ['Charlottetown PEI', 'Charlottetown, PE'],
+    ['E. St. Louis', 'East Saint Louis, IL'],
+    ['N.Y.C.', 'New York City, NY'],
+    ['LA', 'Los Angeles, CA'],
+    ['Scarborough ON', 'Scarborough, ON'],
     ['New York', 'New York City, NY'],
     ['New York, N.Y.', 'New York City, NY'],
     ['Oklahoma', 'Oklahoma City, OK'],
@@ -90,6 +98,18 @@ describe('naming a point', () => {
     const locality = await cities.locate({ lat, lon });
     expect(placeLabel(locality)).toBe(label);
     expect(locality).toMatchObject({ lat, lon, country, timeZone });
+  });
+
+  test.each([
+    ['downtown Vancouver', 'Vancouver, BC', 49.283, -123.121],
+    ['North York', 'Toronto, ON', 43.762, -79.411],
+    ['Rogers Park', 'Chicago, IL', 42.01, -87.67],
+    ['the suburb beside it', 'Evanston, IL', 42.047, -87.683],
+    ['Tacony', 'Philadelphia, PA', 40.04, -75.06],
+    ['Harlem', 'Manhattan, NY', 40.812, -73.947],
+    ['the bank across from Ottawa', 'Gatineau, QC', 45.43, -75.72],
+  ])('%s is %s, as a resident would say', async (_spot, label, lat, lon) => {
+    expect(placeLabel(await cities.locate({ lat, lon }))).toBe(label);
   });
 
   test('St. Stephen is in Canada, although the border outline cuts it off', async () => {

@@ -43,7 +43,7 @@ export function createCities(assets: Assets): Cities {
     return searchNameIndex(names, readings).map(row => decodeCity(row, index.timeZones));
   }
 
-  async function within(bounds: Bounds): Promise<City[]> {
+  async function rowsWithin(bounds: Bounds): Promise<City[]> {
     const { areas, timeZones } = await readIndex();
     const decode = (text: string): City[] => text.split('\n').map(row => decodeCity(row, timeZones));
     const pieces = areas.flatMap((area, at) => (overlap(area, bounds) ? [read(`area-${at}`, decode)] : []));
@@ -53,16 +53,23 @@ export function createCities(assets: Assets): Cities {
       .sort((a, b) => (b.population ?? 0) - (a.population ?? 0));
   }
 
+  async function within(bounds: Bounds): Promise<City[]> {
+    return (await rowsWithin(bounds)).filter(town => !town.isNeighborhood);
+  }
+
   async function around(point: Point, radiusKm: number): Promise<City[]> {
     // The western Aleutians lie across the date line from every town.
     const centre = { lat: point.lat, lon: point.lon > 0 ? point.lon - 360 : point.lon };
-    return (await within(boundsAround(centre, radiusKm))).filter(town => distanceKm(point, town) <= radiusKm);
+    return (await rowsWithin(boundsAround(centre, radiusKm))).filter(
+      town => distanceKm(point, town) <= radiusKm,
+    );
   }
 
   async function locate(point: Point): Promise<Locality | null> {
     const [borders, here] = await Promise.all([readBorders(), around(point, TOWN_CENTRE_KM)]);
     const country = COUNTRIES.find(code => isInsideArea(point, borders[code]));
-    if (here.length > 0 || country === undefined) return namePoint(point, here);
+    const centres = here.filter(town => !town.isNeighborhood);
+    if (centres.length > 0 || country === undefined) return namePoint(point, centres);
     for (const radiusKm of LOCATE_RADII_KM) {
       const towns = (await around(point, radiusKm)).filter(town => town.country === country);
       if (towns.length > 0) return namePoint(point, towns);

@@ -10,6 +10,18 @@ const COUNTRY_KEYS: Record<Country, string[]> = {
   CA: ['canada'],
 };
 
+/** Those in common use that are not simply the start of the name, as "Okla." is. */
+// prettier-ignore
+const REGION_ABBREVIATIONS: Partial<Record<string, string>> = {
+  FL: 'fla', ND: 'ndak', NM: 'nmex', SD: 'sdak', WV: 'wva', AB: 'alta', NL: 'nfld', NT: 'nwt', PE: 'pei',
+};
+
+/** As in "N Little Rock". */
+const COMPASS_WORDS = new Map(Object.entries({ n: 'north', e: 'east', s: 'south', w: 'west' }));
+
+/** A U.S. or Canadian one, as in a pasted address. */
+const POSTAL_CODE = /\b(\d{5}(-\d{4})?|[a-z]\d[a-z]\s?\d[a-z]\d)\b/i;
+
 /** One way to understand what was typed. */
 export interface CityQuery {
   key: string;
@@ -38,7 +50,8 @@ function regionsMeant(typed: string, fits: Fit): string[] {
     // A region's code starts with the first letter of its name, which spares folding the other names.
     const initial = typed.charAt(0).toUpperCase();
     return Object.entries(REGION_NAMES[country])
-      .filter(([code, name]) => code.startsWith(initial) && [code, name].map(nameKey).some(isRegion))
+      .filter(([code]) => code.startsWith(initial))
+      .filter(([code, name]) => [code, name, REGION_ABBREVIATIONS[code] ?? code].map(nameKey).some(isRegion))
       .map(([code]) => code);
   });
 }
@@ -56,10 +69,18 @@ function splitOffRegion(words: string[], fits: Fit): CityQuery[] {
     .filter(({ key, regions }) => key.length >= CITY_QUERY_LENGTH.min && regions.length > 0);
 }
 
+function queryWords(text: string): string[] {
+  const words = nameWords(text.replace(POSTAL_CODE, ''));
+  const [first = '', second = ''] = words;
+  const direction = COMPASS_WORDS.get(first);
+  // "N.Y.C." and "S.F." start with no direction.
+  return direction && second.length > 1 ? [direction, ...words.slice(1)] : words;
+}
+
 /** Null when the text is too short or too long to search for. */
 export function readCityQuery(text: string): QueryReadings | null {
   if (text.trim().length > CITY_QUERY_LENGTH.max) return null;
-  const words = nameWords(text);
+  const words = queryWords(text);
   const key = words.join('');
   if (key.length < CITY_QUERY_LENGTH.min) return null;
   return {

@@ -17,6 +17,8 @@ export interface Locality extends Point {
 /** A row of the city table. */
 export interface City extends Locality {
   population: number | null;
+  /** It can be searched for, but ranks last, and a point in it is named after its city. */
+  isNeighborhood: boolean;
 }
 
 /** A locality that the user chose. */

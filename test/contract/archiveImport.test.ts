@@ -52,6 +52,7 @@ describeShared('the archive built from the mirror', () => {
       EF5: 10,
     });
     expect(countBy(spc, 'isRatingEstimated').true).toBe(1863);
+    expect(countBy(spc, 'isStartEstimated').true).toBe(23);
   });
 
   test("chains NCEI's 1,394 segments of 2026 into preliminary tornadoes", () => {

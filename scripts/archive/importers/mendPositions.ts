@@ -39,7 +39,7 @@ export function mendPositions(report: IdentifiedReport, tally: Tally): Identifie
   const start = replacementStart(report);
   if (start !== null) {
     tally.add('Touchdowns far outside their state, moved to their county');
-    return { ...report, ...NO_PATH, start };
+    return { ...report, ...NO_PATH, start, isStartEstimated: true };
   }
   if (hasImpossibleEnd(report)) {
     tally.add('End points too far away for the path, left out');

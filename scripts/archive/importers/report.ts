@@ -31,6 +31,7 @@ export const PLAIN_REPORT = {
   isTimeKnown: true,
   endTimeMs: null,
   isRatingEstimated: false,
+  isStartEstimated: false,
   isEndEstimated: false,
   propertyLoss: null,
   isPreliminary: false,

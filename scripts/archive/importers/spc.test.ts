@@ -82,9 +82,10 @@ describe('positions', () => {
     expect(importOne({ len: 5, elon: -94.9 })).toMatchObject({ end: null, lengthKm: 8.047 });
   });
 
-  test('brings a Louisiana tornado typed into Missouri back to its parish, under the same id', () => {
-    const { id, start } = importOne({ st: 'LA', f1: 23, slat: 39.97, slon: -92.97 });
+  test('brings a Louisiana tornado typed into Missouri back to its parish, as an estimate with the same id', () => {
+    const { id, start, isStartEstimated } = importOne({ st: 'LA', f1: 23, slat: 39.97, slon: -92.97 });
     expect(start).toEqual({ lat: expect.closeTo(29.8, 1), lon: expect.closeTo(-93.3, 1) });
+    expect(isStartEstimated).toBe(true);
     expect(id).toMatch(/3997n9297w$/);
   });
 
@@ -96,7 +97,10 @@ describe('positions', () => {
     ['Puerto Rico', { st: 'PR', f1: 127, slat: 18.4, slon: -66.1 }],
     ['the Virgin Islands', { st: 'VI', f1: 10, slat: 17.72, slon: -64.72 }],
   ])('leaves alone %s', (_case, row) => {
-    expect(importOne(row).start).toEqual({ lat: row.slat, lon: row.slon });
+    expect(importOne(row)).toMatchObject({
+      start: { lat: row.slat, lon: row.slon },
+      isStartEstimated: false,
+    });
   });
 });
 

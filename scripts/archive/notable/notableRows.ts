@@ -17,7 +17,13 @@ function words<Word>(word: v.GenericSchema<unknown, Word>): v.GenericSchema<stri
   );
 }
 
-export const CAVEATS = ['time-unknown', 'rating-estimated', 'end-estimated', 'preliminary'] as const;
+export const CAVEATS = [
+  'time-unknown',
+  'rating-estimated',
+  'start-estimated',
+  'end-estimated',
+  'preliminary',
+] as const;
 
 export const tornadoRow = v.object({
   id: text,

@@ -30,10 +30,17 @@ type Cells<Schema extends typeof tornadoRow | typeof shapeRow | typeof outbreakR
 
 const toMinute = (timeMs: number): string => `${new Date(timeMs).toISOString().slice(0, 16)}Z`;
 
+/** To about a metre. */
+const shapeText = (shape: unknown): string =>
+  JSON.stringify(shape, (_key, value: unknown) =>
+    typeof value === 'number' ? Number(value.toFixed(5)) : value,
+  );
+
 function tornadoCells(event: TornadoEvent): Cells<typeof tornadoRow> {
   const holds = {
     'time-unknown': !event.isTimeKnown,
     'rating-estimated': event.isRatingEstimated,
+    'start-estimated': event.isStartEstimated,
     'end-estimated': event.isEndEstimated,
     preliminary: event.isPreliminary,
   };
@@ -72,11 +79,11 @@ function shapeCells(event: TornadoEvent): Cells<typeof shapeRow>[] {
     band: null,
   };
   return [
-    { ...blank, track: event.trackGeo && JSON.stringify(simplifyLine(event.trackGeo, toleranceM)) },
+    { ...blank, track: event.trackGeo && shapeText(simplifyLine(event.trackGeo, toleranceM)) },
     ...simplifyFootprint(event.footprintGeo ?? [], toleranceM).map(({ level, area }) => ({
       ...blank,
       level,
-      band: JSON.stringify(area),
+      band: shapeText(area),
     })),
   ];
 }

@@ -31,6 +31,7 @@ function toTornado(
     rating: row.rating,
     isRatingEstimated: row.caveats.includes('rating-estimated'),
     start: pointAt(row.startLat, row.startLon),
+    isStartEstimated: row.caveats.includes('start-estimated'),
     end: pointOrNull(row.endLat, row.endLon),
     isEndEstimated: row.caveats.includes('end-estimated'),
     lengthKm: row.lengthKm,

@@ -29,6 +29,8 @@ export interface TornadoRecord {
   /** The agency worked the rating out years later, from the loss and the length of the path. */
   isRatingEstimated: boolean;
   start: Point;
+  /** The recorded touchdown lies far outside its state, so `start` is the middle of the recorded county. */
+  isStartEstimated: boolean;
   /** Null when only the touchdown is on record. */
   end: Point | null;
   /** The end was worked out from length and bearing. */

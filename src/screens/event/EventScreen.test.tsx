@@ -41,7 +41,7 @@ test('gives no lead time from before polygons were on record, and a plain messag
   expect(await screen.findByText('Tornado not found')).toBeOnTheScreen();
 });
 
-test('shows a warning’s tags, times and text, markup and all, and opens it in the browser', async () => {
+test('shows a warning’s tags, times and text, markup and all, opens it in the browser, and steps to the one before', async () => {
   const { http, links, openLink } = await renderApp({ path: 'sources' });
   http.reply('nwstext', product(38, '<b>"Take cover"</b> {{now}}'));
   await openLink(`${MAYFIELD}/warning/PAH-TO-38-202112110326-KPAH-WFUS00-TORPAH`);
@@ -54,4 +54,7 @@ test('shows a warning’s tags, times and text, markup and all, and opens it in 
   }
   fireEvent.press(screen.getByText('Open in archive'));
   expect(links.openInBrowser).toHaveBeenCalledWith(expect.stringContaining('/vtec/?year=2021&wfo=KPAH'));
+
+  fireEvent.press(screen.getByText('Earlier'));
+  expect(await screen.findByText('NWS office PAH · No. 36')).toBeOnTheScreen();
 });

@@ -14,9 +14,10 @@ import { useTornado } from '../shared/warnings/useTornado';
 import { WarningsView } from '../shared/warnings/WarningsView';
 import { ArchiveButton } from './ArchiveButton';
 import { OriginalText } from './OriginalText';
+import { WarningStepper } from './WarningStepper';
 import { WarningSummary } from './WarningSummary';
 
-export function WarningDetailScreen({ route }: StackProps<'WarningDetail'>): ReactNode {
+export function WarningDetailScreen({ route, navigation }: StackProps<'WarningDetail'>): ReactNode {
   const { t, format } = useWording();
   const event = useTornado(route.params.id);
   const reading = useHistoricWarnings(event ?? null);
@@ -42,6 +43,11 @@ export function WarningDetailScreen({ route }: StackProps<'WarningDetail'>): Rea
               />
             ) : (
               <>
+                <WarningStepper
+                  warning={warning}
+                  warnings={warnings}
+                  onStep={warningId => navigation.setParams({ warningId })}
+                />
                 <WarningSummary warning={warning} warnings={warnings} timeZone={timeZone} />
                 <ArchiveButton url={warning.archiveUrl} />
                 <OriginalText warning={warning} timeZone={timeZone} />

@@ -7,7 +7,7 @@ import { Row } from '../shared/components/Row';
 import { Text } from '../shared/components/Text';
 import { useWording } from '../shared/hooks/useWording';
 import { spacing } from '../shared/theme/theme';
-import { coordinates } from './eventWords';
+import { coordinates, endNames } from './eventWords';
 
 function EndPoint({ icon, label, point }: { icon: IconName; label: string; point: Point | null }): ReactNode {
   const wording = useWording();
@@ -28,14 +28,16 @@ function EndPoint({ icon, label, point }: { icon: IconName; label: string; point
 
 export function EndPoints({ event }: { event: TornadoRecord }): ReactNode {
   const { t } = useWording();
+  const names = endNames(t, event);
   return (
     <Row wrap gap="xs" style={styles.row}>
-      <EndPoint icon="circle-outline" label={t('event:start')} point={event.start} />
-      <EndPoint
-        icon="circle"
-        label={t(event.isEndEstimated ? 'event:estimatedEnd' : 'event:end')}
-        point={event.end}
-      />
+      <EndPoint icon="circle-outline" label={names.start} point={event.start} />
+      <EndPoint icon="circle" label={names.end} point={event.end} />
+      {event.isStartEstimated && (
+        <Text variant="footnote" color="textSecondary">
+          {t('event:startMoved')}
+        </Text>
+      )}
     </Row>
   );
 }

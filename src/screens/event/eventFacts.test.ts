@@ -30,6 +30,10 @@ test('a loss too small to be the whole gives way to the speed', () => {
   expect(figures({ ...warnedTornado, propertyLoss: 25_000 })).toMatchObject({ 'Mean speed': '34' });
 });
 
+test('a record that implies an impossible speed shows none', () => {
+  expect(figures({ ...warnedTornado, lengthKm: 60 })).not.toHaveProperty('Mean speed');
+});
+
 test('the map gives a bare touchdown no end, and a lone outline no spot of worst damage', () => {
   const area = [
     [

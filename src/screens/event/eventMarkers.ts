@@ -5,11 +5,12 @@ import { tornadoPath } from '../../utils/tornadoes/tornadoPath';
 import type { MapMarker } from '../shared/map/protocol';
 import { ratingLineColor } from '../shared/theme/ratingColors';
 import type { Scheme } from '../shared/theme/theme';
-import { bandRating, clockTimes } from './eventWords';
+import { bandRating, clockTimes, endNames } from './eventWords';
 
 export function endMarkers(wording: Wording, event: TornadoEvent): MapMarker[] {
   const { t } = wording;
   const times = clockTimes(wording, event);
+  const names = endNames(t, event);
   const [first = event.start, ...rest] = tornadoPath(event).map(toPoint);
   const last = rest.at(-1);
   const marker = (look: 'start' | 'end', point: MapMarker['point'], name: string): MapMarker => ({
@@ -19,11 +20,8 @@ export function endMarkers(wording: Wording, event: TornadoEvent): MapMarker[] {
     label: times[look] === null ? name : `${name} ${times[look]}`,
   });
   return last === undefined
-    ? [marker('start', first, t('event:map.touchdown'))]
-    : [
-        marker('start', first, t('event:start')),
-        marker('end', last, t(event.isEndEstimated ? 'event:estimatedEnd' : 'event:end')),
-      ];
+    ? [marker('start', first, event.isStartEstimated ? names.start : t('event:map.touchdown'))]
+    : [marker('start', first, names.start), marker('end', last, names.end)];
 }
 
 /** Points out the worst damage, which is often too small to see. A lone band says nothing of where that was. */

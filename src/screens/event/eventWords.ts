@@ -32,6 +32,13 @@ export function dateAndTime(wording: Wording, record: TornadoRecord): string {
   );
 }
 
+export function endNames(t: Translate, record: TornadoRecord): { start: string; end: string } {
+  return {
+    start: t(record.isStartEstimated ? 'event:estimatedStart' : 'event:start'),
+    end: t(record.isEndEstimated ? 'event:estimatedEnd' : 'event:end'),
+  };
+}
+
 /** "35.284° N, 97.628° W" */
 export function coordinates({ t, format }: Wording, { lat, lon }: Point): string {
   return [

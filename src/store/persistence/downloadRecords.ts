@@ -44,6 +44,7 @@ const recordSchema = v.object({
   rating: v.picklist([...RATING_LEVELS, null].flatMap(ratingsAt)),
   isRatingEstimated: v.boolean(),
   start: point,
+  isStartEstimated: v.optional(v.boolean(), false),
   end: v.nullable(point),
   isEndEstimated: v.boolean(),
   lengthKm: figure,

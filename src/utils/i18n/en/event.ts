@@ -40,6 +40,9 @@ export const event = {
   },
   start: 'Start',
   end: 'End',
+  estimatedStart: 'Estimated start',
+  startMoved:
+    'The recorded position lies far outside its state, so this tornado is shown at the middle of its county.',
   estimatedEnd: 'Estimated end',
   notOnRecord: 'Not on record',
   hemisphere: {

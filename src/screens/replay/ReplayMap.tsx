@@ -12,6 +12,7 @@ import { radius, readableColumn, spacing, useTheme } from '../shared/theme/theme
 import { ThemeProvider } from '../shared/theme/ThemeProvider';
 import { Captions } from './Captions';
 import type { Player } from './player/usePlayer';
+import { useLinkedPlace } from './useLinkedPlace';
 import { useRadarToggle } from './useRadarToggle';
 
 interface Props {
@@ -42,6 +43,7 @@ export function ReplayMap({
   const [bottom, setBottom] = useState(0);
   const isFlat = !scene.replay?.flyover;
   const radar = useRadarToggle(isFlat ? leadEvent : null, player);
+  const linkedPlace = useLinkedPlace();
 
   return (
     <ThemeProvider scheme={isFlat ? scheme : 'dark'}>
@@ -50,6 +52,7 @@ export function ReplayMap({
         <MapView
           {...scene}
           {...radar.mapProps}
+          markers={linkedPlace.markers}
           playback={player.playback}
           label={t('replay:map')}
           covered={{ top, bottom }}
@@ -70,7 +73,7 @@ export function ReplayMap({
           </View>
         )}
         <View onLayout={({ nativeEvent }) => setBottom(nativeEvent.layout.height)} style={styles.footer}>
-          <Captions lines={[...radar.notes, ...notes, t('replay:caption')]} />
+          <Captions lines={[...linkedPlace.notes, ...radar.notes, ...notes, t('replay:caption')]} />
         </View>
       </View>
     </ThemeProvider>

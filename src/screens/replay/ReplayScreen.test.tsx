@@ -45,11 +45,29 @@ test('a screen reader can move the timeline and open a warning, which pauses the
   expect(screen.getByLabelText('Play', { includeHiddenElements: true })).toBeTruthy();
 });
 
-test('offline, it plays and says that the warnings need a connection', async () => {
-  const { map } = await openReplay(MOORE, { scenario: 'offline' });
+test('a step while playing goes on from the playhead, though the clock has not yet changed', async () => {
+  const { clock, map } = await openReplay(MOORE);
+  fireEvent.press(screen.getByText('1×'));
+  clock.advance(0.78 * MINUTE_MS);
+  fireEvent(timeline(), 'keyDown', { nativeEvent: { key: 'ArrowRight' } });
+  expect(map.shown().playback.fraction).toBeCloseTo(0.02 + 0.01, 4);
+});
+
+test('the point in a link is marked and named', async () => {
+  const { map } = await openReplay(`${MOORE}?t=0.5&lat=35.222&lon=-97.439`);
+  await screen.findByText('The dot marks Norman, OK', {}, SLOW);
+  expect(map.shown().markers).toMatchObject([{ label: 'Norman' }]);
+});
+
+test('offline, it plays and says that the warnings need a connection, with a retry', async () => {
+  const { http, map } = await openReplay(MOORE, { scenario: 'offline' });
   await screen.findByText('Warnings not loaded', {}, SLOW);
   expect(screen.getByText('Needs connection')).toBeTruthy();
   expect(map.shown().playback.sinceMs).not.toBeNull();
+
+  http.reply('sbw_by_line', { features: [] });
+  fireEvent.press(screen.getByText('Warnings not loaded'));
+  await screen.findByText('No archived warning here at this time', {}, SLOW);
 });
 
 test('a Canadian touchdown says what is not on record, and offers no radar', async () => {

@@ -6,6 +6,7 @@ import { timelineOf } from '../../../utils/replay/timeline';
 import { outbreakDays } from '../../../utils/tornadoes/outbreakDays';
 import { Fill } from '../../shared/components/Fill';
 import { useWording } from '../../shared/hooks/useWording';
+import type { MapPress } from '../../shared/map/protocol';
 import { useMapLook } from '../../shared/map/useMapLook';
 import { PlayerPanel } from '../player/PlayerPanel';
 import { usePlayer } from '../player/usePlayer';
@@ -33,6 +34,11 @@ export function OutbreakReplay({ onHand, linkedFraction }: Props): ReactNode {
   const player = usePlayer(timeline, SPEEDS.outbreak, linkedFraction);
   const totals = runningTotals(passages, player.timeMs);
 
+  function openPressed({ ids }: MapPress): void {
+    const id = ids.find(pressed => events.some(event => event.id === pressed));
+    if (id !== undefined) navigation.navigate('Event', { id });
+  }
+
   return (
     <Fill>
       <ReplayMap
@@ -40,7 +46,7 @@ export function OutbreakReplay({ onHand, linkedFraction }: Props): ReactNode {
         scene={scene}
         leadEvent={leadEvent}
         notes={outbreakNotes(wording, onHand, timeline)}
-        onPress={({ ids: [id] }) => id && navigation.navigate('Event', { id })}
+        onPress={openPressed}
       >
         <ReplayHeader
           title={outbreak.name}

@@ -21,7 +21,7 @@ export function panelWords(
   return {
     clock: clockFigure(wording, timeMs, leadEvent),
     progress: {
-      heading: t('replay:outbreak.touchdowns'),
+      note: t('replay:outbreak.touchdowns'),
       value: format.number(touchdowns),
       unit: t('replay:outbreak.ofTotal', { total: format.number(events.length) }),
     },

@@ -8,7 +8,7 @@ import { CompactText } from '../CompactText';
 export interface Figure {
   value: string;
   unit: string;
-  heading: string;
+  note: string;
 }
 
 export function Readouts({ clock, progress }: { clock: Figure; progress: Figure }): ReactNode {
@@ -17,12 +17,14 @@ export function Readouts({ clock, progress }: { clock: Figure; progress: Figure 
       <Row accessible>
         <Text variant="display">{clock.value}</Text>
         <View>
-          <CompactText>{clock.heading}</CompactText>
-          <CompactText variant="label">{clock.unit}</CompactText>
+          <CompactText variant="label" color="text">
+            {clock.unit}
+          </CompactText>
+          <CompactText>{clock.note}</CompactText>
         </View>
       </Row>
       <View accessible style={styles.progress}>
-        <CompactText>{progress.heading}</CompactText>
+        <CompactText>{progress.note}</CompactText>
         <Row gap="xs" style={styles.baseline}>
           <Text variant="stat" style={styles.count}>
             {progress.value}

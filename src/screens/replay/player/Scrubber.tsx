@@ -2,7 +2,6 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { clampFraction } from '../../../utils/replay/span';
 import { useWording } from '../../shared/hooks/useWording';
 import { radius, spacing, themedStyles } from '../../shared/theme/theme';
 import { sliderProps } from './sliderProps';
@@ -28,7 +27,7 @@ export function Scrubber({ player, spokenValue, marks, children }: PropsWithChil
   const playhead = useGlidingPlayhead(player);
   const atPlayhead = useAnimatedStyle(() => ({ transform: [{ translateX: playhead.get() * width }] }));
 
-  const holdUnderFinger = ({ x }: { x: number }): void => player.hold(clampFraction(x / width));
+  const holdUnderFinger = ({ x }: { x: number }): void => player.hold(x / width);
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
@@ -37,15 +36,10 @@ export function Scrubber({ player, spokenValue, marks, children }: PropsWithChil
     .onUpdate(holdUnderFinger)
     .onFinalize(player.release);
 
-  function jumpTo(fraction: number): void {
-    player.hold(fraction);
-    player.release();
-  }
-
   return (
     <GestureDetector gesture={drag}>
       <View
-        {...sliderProps(player.fraction, jumpTo)}
+        {...sliderProps(player.fraction, player.skip)}
         aria-label={t('replay:timeline')}
         aria-valuetext={spokenValue}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}

@@ -1,5 +1,4 @@
 import type { ViewProps } from 'react-native';
-import { clampFraction } from '../../../utils/replay/span';
 
 /** How far each screen-reader action and each key moves a slider. */
 const STEPS: Partial<Record<string, number>> = {
@@ -19,10 +18,10 @@ const STEPS: Partial<Record<string, number>> = {
 type SliderProps = ViewProps & { onKeyDown: (event: { nativeEvent: { key: string } }) => void };
 
 /** Makes a view a slider from 0 to 1 for screen readers and keyboards. */
-export function sliderProps(fraction: number, onChange: (fraction: number) => void): SliderProps {
+export function sliderProps(fraction: number, onStep: (step: number) => void): SliderProps {
   function move(action: string): void {
     const step = STEPS[action];
-    if (step !== undefined) onChange(clampFraction(fraction + step));
+    if (step !== undefined) onStep(step);
   }
   return {
     accessible: true,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { openingSpeed, playheadAt, type Playback } from '../../../utils/replay/playback';
+import { clampFraction } from '../../../utils/replay/span';
 import { clockStepMs, timeAtFraction, type Timeline } from '../../../utils/replay/timeline';
 import { subscribeToAppState } from '../../shared/hooks/useIsForeground';
 import { useServices } from '../../shared/services';
@@ -24,9 +25,18 @@ export interface Player extends PlayerState {
   play: () => void;
   pause: () => void;
   setSpeed: (speed: number) => void;
+  /** Moves the playhead by a share of the timeline, from wherever it is by now. */
+  skip: (share: number) => void;
   /** Keeps the playhead at a place until `release`. */
   hold: (fraction: number) => void;
   release: () => void;
+}
+
+interface Change {
+  isPlaying?: boolean;
+  speed?: number;
+  move?: (playhead: number) => number;
+  isHeld?: boolean;
 }
 
 /** Opens paused at `linkedFraction`, or else held at the start, to play on `release`. Pauses when out of sight. */
@@ -39,14 +49,12 @@ export function usePlayer(timeline: Timeline, speeds: readonly number[], linkedF
     fraction: linkedFraction ?? 0,
   });
 
-  function change(to: { isPlaying?: boolean; fraction?: number; speed?: number; isHeld?: boolean }): void {
+  function change(to: Change): void {
     const nowMs = clock.nowMs();
     setState(({ playback, isPlaying: wasPlaying }) => {
-      const {
-        isPlaying = wasPlaying,
-        fraction = playheadAt(playback, timeline, nowMs),
-        speed = playback.speed,
-      } = to;
+      const { isPlaying = wasPlaying, speed = playback.speed } = to;
+      const playhead = playheadAt(playback, timeline, nowMs);
+      const fraction = clampFraction(to.move?.(playhead) ?? playhead);
       const sinceMs = isPlaying && !to.isHeld ? nowMs : null;
       return { playback: { fraction, sinceMs, speed }, isPlaying, fraction };
     });
@@ -77,10 +85,11 @@ export function usePlayer(timeline: Timeline, speeds: readonly number[], linkedF
     timeline,
     speeds,
     timeMs: timeAtFraction(timeline, state.fraction),
-    play: () => change({ isPlaying: true, fraction: state.fraction === 1 ? 0 : state.fraction }),
+    play: () => change({ isPlaying: true, move: playhead => (playhead === 1 ? 0 : playhead) }),
     pause,
     setSpeed: speed => change({ speed }),
-    hold: fraction => change({ fraction, isHeld: true }),
+    skip: share => change({ move: playhead => playhead + share }),
+    hold: fraction => change({ move: () => fraction, isHeld: true }),
     release: () => change({}),
   };
 }

@@ -61,7 +61,7 @@ export function TornadoReplay({ event, linkedFraction, mode, onModeChange }: Pro
         scene={scene}
         leadEvent={event}
         notes={recordGaps(wording, event).concat(mode === '3d' ? t('replay:note.illustration') : [])}
-        onPress={({ ids }) => openWarning(ids.find(id => id !== event.id))}
+        onPress={({ ids }) => openWarning(ids.find(id => warnings.some(warning => warning.id === id)))}
       >
         <ReplayHeader
           title={tornadoTitle(t, event)}
@@ -78,7 +78,7 @@ export function TornadoReplay({ event, linkedFraction, mode, onModeChange }: Pro
         </ReplayHeader>
         <Row>
           <WarningBanner
-            state={reading.state}
+            reading={reading}
             warning={strongestOver(warnings, pointAtTime(passage, timeMs), timeMs)}
             timeZone={timeZone}
             onOpen={openWarning}

@@ -1,56 +1,76 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Translate } from '../../../utils/i18n/createI18n';
 import type { HistoricWarning } from '../../../utils/replay/historicWarning';
 import { warningLevel } from '../../../utils/replay/warnings/warningLevel';
-import type { ReadingState } from '../../../utils/time/reading';
 import { Fill } from '../../shared/components/Fill';
 import { Icon } from '../../shared/components/Icon';
 import { Touchable } from '../../shared/components/Touchable';
+import type { LiveReading } from '../../shared/hooks/useFeed';
 import { useWording } from '../../shared/hooks/useWording';
 import { radius, size, spacing, themedStyles } from '../../shared/theme/theme';
 import { WARNING_LOOKS } from '../../shared/warnings/warningLooks';
 import { CompactText } from '../CompactText';
 
 interface Props {
-  state: ReadingState<HistoricWarning[]>;
+  reading: LiveReading<HistoricWarning[]>;
   /** The strongest one over the tornado now. */
   warning: HistoricWarning | null;
   timeZone: string;
   onOpen: (warningId: string) => void;
 }
 
-function whyNone(t: Translate, state: Props['state']): string[] {
-  if (state.status === 'loading') return [t('replay:warnings.loading')];
-  if (state.status !== 'failed') return [t('replay:warnings.noneOver')];
-  return state.failure.kind === 'notCovered'
-    ? [t('warnings:notOnRecord.title')]
-    : [t('warnings:notLoaded'), t(`common:failure.${state.failure.kind}`)];
+const REASONS = {
+  loading: 'replay:warnings.loading',
+  fresh: 'replay:warnings.noneOver',
+  stale: 'replay:warnings.noneOver',
+  failed: 'warnings:notOnRecord.title',
+} as const;
+
+function WhyNone({ reading: { state, isChecking, refresh } }: Pick<Props, 'reading'>): ReactNode {
+  const { t } = useWording();
+  const styles = useStyles();
+  if (state.status === 'failed' && state.failure.kind !== 'notCovered') {
+    return (
+      <Touchable
+        accessibilityHint={t('common:retry')}
+        disabled={isChecking}
+        onPress={() => void refresh()}
+        style={[styles.banner, styles.quiet]}
+      >
+        <Icon name="refresh" color="accent" size={20} />
+        <Fill>
+          <CompactText variant="label" color="text">
+            {t('warnings:notLoaded')}
+          </CompactText>
+          <CompactText>{t(`common:failure.${state.failure.kind}`)}</CompactText>
+        </Fill>
+      </Touchable>
+    );
+  }
+  return (
+    <View style={[styles.banner, styles.quiet]}>
+      <Icon name="history" size={20} />
+      <Fill>
+        <CompactText variant="footnote">{t(REASONS[state.status])}</CompactText>
+      </Fill>
+    </View>
+  );
 }
 
 /** Names the warning over the tornado, or says why it names none. */
-export function WarningBanner({ state, warning, timeZone, onOpen }: Props): ReactNode {
+export function WarningBanner({ reading, warning, timeZone, onOpen }: Props): ReactNode {
   const { t, format } = useWording();
   const styles = useStyles();
-  if (warning === null) {
-    return (
-      <View style={[styles.banner, styles.quiet]}>
-        <Icon name="history" size={20} />
-        <Fill>
-          {whyNone(t, state).map(line => (
-            <CompactText key={line} variant="footnote">
-              {line}
-            </CompactText>
-          ))}
-        </Fill>
-      </View>
-    );
-  }
+  if (warning === null) return <WhyNone reading={reading} />;
 
   const level = warningLevel(warning);
   const { badge, onBadge } = WARNING_LOOKS[level];
   return (
-    <Touchable onPress={() => onOpen(warning.id)} style={[styles.banner, { backgroundColor: badge }]}>
+    <Touchable
+      testID="archived-warning"
+      onPress={() => onOpen(warning.id)}
+      style={[styles.banner, { backgroundColor: badge }]}
+    >
       <Icon name="history" color={onBadge} size={20} />
       <Fill>
         <CompactText variant="bodyStrong" color={onBadge} numberOfLines={1}>

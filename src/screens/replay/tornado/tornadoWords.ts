@@ -20,13 +20,13 @@ export function panelWords(
   const marked = (value: string): string =>
     recordedGroundTimeMs(event) === null ? t('replay:elapsed.estimate', { value }) : value;
 
-  const heading = t(`event:quality.${event.trackQuality}`);
+  const note = t(`event:quality.${event.trackQuality}`);
   const total = marked(format.number(Math.floor(activeMs / stepMs)));
   const progress =
     activeMs === 0
-      ? { heading, value: NO_FIGURE, unit: t('replay:elapsed.unknown') }
+      ? { note, value: NO_FIGURE, unit: t('replay:elapsed.unknown') }
       : {
-          heading,
+          note,
           value: format.number(Math.floor((timeMs - startMs) / stepMs)),
           unit: t(stepMs === SECOND_MS ? 'replay:elapsed.seconds' : 'replay:elapsed.minutes', { total }),
         };
@@ -42,10 +42,12 @@ export function panelWords(
 
 /** What the replay shows that the record does not hold. */
 export function recordGaps({ t, format }: Wording, event: TornadoEvent): string[] {
-  if (tornadoPath(event).length === 1) return [t('replay:note.touchdownOnly')];
+  const hasPath = tornadoPath(event).length > 1;
   const speed = format.speed(ASSUMED_SPEED_KMH / KMH_PER_MS).text;
   return [
+    !hasPath && t('replay:note.touchdownOnly'),
+    event.isStartEstimated && t('replay:note.estimatedStart'),
     event.isEndEstimated && t('replay:note.estimatedEnd'),
-    recordedGroundTimeMs(event) === null && t('replay:note.assumedSpeed', { speed }),
+    hasPath && recordedGroundTimeMs(event) === null && t('replay:note.assumedSpeed', { speed }),
   ].filter(note => note !== false);
 }

@@ -16,8 +16,10 @@ export const replay = {
   note: {
     illustration: 'The funnel is an illustration',
     touchdownOnly: 'Touchdown only: no path is on record',
+    estimatedStart: 'Estimated start, at the middle of its county',
     estimatedEnd: 'Estimated end, from length and bearing',
     assumedSpeed: 'No end time on record: {{speed}} assumed',
+    marked: 'The dot marks {{place}}',
     quietSkipped: 'Quiet hours are skipped',
     untimed_one: '{{count}} with no time on record comes last',
     untimed_other: '{{count}} with no time on record come last',

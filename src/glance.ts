@@ -6,6 +6,7 @@ import type { GlanceHost } from './api/glance/glanceHost';
 import { makeCard } from './api/glance/makeCard';
 import { portsOverHost } from './api/glance/portsOverHost';
 import { readSharedContext } from './api/glance/sharedContext';
+import { shiftCard } from './utils/glance/glanceCard';
 import { QUESTION_LINKS } from './utils/glance/questions';
 import { createI18n } from './utils/i18n/createI18n';
 import { alerts } from './utils/i18n/en/alerts';
@@ -32,12 +33,14 @@ export type GlanceRequest = v.InferOutput<typeof requestSchema>;
 export async function run(host: GlanceHost, requestJson: string): Promise<string> {
   const { ask, placeId } = v.parse(requestSchema, JSON.parse(requestJson));
   // eslint-disable-next-line no-restricted-syntax -- an entry point is where the clock comes from
-  const sources = createSources(portsOverHost(host, { nowMs: () => Date.now() }), PHONE_MODEL_CHAINS);
+  const deviceClock = { nowMs: () => Date.now() };
+  const sources = createSources(portsOverHost(host, deviceClock), PHONE_MODEL_CHAINS);
   const context = await readSharedContext(host);
   const place = context.savedPlaces.find(saved => saved.id === placeId) ?? context.activePlace;
   const { t } = createI18n({ alerts, common, glance, outlooks, potential, units, weather });
-  const wording = createWording(t, context.units, context.uses24HourClock);
-  const reply =
-    ask === 'card' ? makeCard(place, sources, wording) : answerQuestion(ask, place, sources, wording);
-  return JSON.stringify(await reply);
+  const wording = createWording(t, context.units, context.uses24HourClock, context.zoneSpans);
+  if (ask !== 'card') return JSON.stringify(await answerQuestion(ask, place, sources, wording));
+  const card = await makeCard(place, sources, wording);
+  // A surface picks its frame by the device's clock, and a fast one would skip a warning still in force.
+  return JSON.stringify(shiftCard(card, deviceClock.nowMs() - sources.clock.nowMs()));
 }

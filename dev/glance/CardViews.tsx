@@ -69,7 +69,7 @@ export function CircularCard(frame: GlanceFrame): ReactNode {
     <div className="circular">
       {frame.badge && <strong>{frame.badge}</strong>}
       <b>{frame.temperature ?? BLANK}</b>
-      {scoreText(frame)}
+      {frame.badgeDetail ?? scoreText(frame)}
     </div>
   );
 }
@@ -83,7 +83,7 @@ export function RectangularCard(frame: GlanceFrame): ReactNode {
         <SfSymbol name="tornado" size={15} />
         {scoreText(frame)} {frame.band}
       </div>
-      <small>{joinFacts(frame.alert && frame.place, frame.note)}</small>
+      <small>{joinFacts(frame.note, frame.alert && frame.place)}</small>
     </div>
   );
 }

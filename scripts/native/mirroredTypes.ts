@@ -21,7 +21,7 @@ const MIRRORS = [
     language: 'kotlin',
     ending: '.kt',
     types: ['GlanceCard', 'GlanceFrame', 'PlaceOption'],
-    unused: ['symbol?', 'badge?', 'summary'],
+    unused: ['symbol?', 'badge?', 'badgeDetail?', 'summary'],
   },
 ] as const;
 

@@ -23,7 +23,7 @@ const selectChoices = createSelector(
  * Passes the user's choices and the app's latest readings to the widgets, the watch and Siri. Their
  * failure is never the app's: what could not be passed on is tried again with the next change.
  */
-export function syncSurfaces(store: WatchedStore, { surfaces, locale }: ThunkServices): void {
+export function syncSurfaces(store: WatchedStore, { surfaces, locale, clock }: ThunkServices): void {
   let sharedChoices: unknown;
   let sharedReadings: RootState['readings'] = {};
   let queue = Promise.resolve();
@@ -41,7 +41,11 @@ export function syncSurfaces(store: WatchedStore, { surfaces, locale }: ThunkSer
     sharedReadings = readings;
     const hasChosen = choices !== sharedChoices;
     if (hasChosen)
-      await writeSharedContext(surfaces, { ...choices, uses24HourClock: locale.uses24HourClock });
+      await writeSharedContext(
+        surfaces,
+        { ...choices, uses24HourClock: locale.uses24HourClock },
+        clock.nowMs(),
+      );
     if (hasChosen || news.includes(true)) surfaces.reload();
     sharedChoices = choices;
   }

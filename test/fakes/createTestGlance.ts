@@ -9,9 +9,15 @@ import { FakeClock } from './FakeClock';
 import { FakeHttp } from './FakeHttp';
 import { MemoryStorage } from './MemoryStorage';
 
-/** The app's store and the built glance bundle, joined only by shared files. It is 07:00 in Oklahoma. */
-export async function createTestGlance({ place = null, scenario = 'quiet' } = {}) {
-  const clock = new FakeClock('2026-05-06T12:00:00Z');
+/** The app's store and the built glance bundle, joined only by shared files. `time` is Oklahoma's. */
+export async function createTestGlance({
+  place = null,
+  scenario = 'quiet',
+  time = '07:00',
+  skewMs = 0,
+  hasIntl = true,
+} = {}) {
+  const clock = new FakeClock(`2026-05-06T${time}-05:00`);
   const http = new FakeHttp(createDemoHttp(scenario, clock));
   const files = new MemoryStorage();
   const surfaces = {
@@ -22,7 +28,8 @@ export async function createTestGlance({ place = null, scenario = 'quiet' } = {}
   const locale = { region: 'US', uses24HourClock: true };
   const store = await openStore({ ...createTestSources({ http, clock }), surfaces, locale });
   const host = hostOverPorts({ http, surfaces, assets: builtAssets });
-  const bundle = await builtAssets.read('glance/bundle');
+  const bundle = (hasIntl ? '' : 'delete globalThis.Intl;') + (await builtAssets.read('glance/bundle'));
+  const deviceClock = { nowMs: () => clock.nowMs() + skewMs };
 
   /** Dispatches in the app, and lets it pass the result on. */
   async function inApp(action) {
@@ -31,7 +38,7 @@ export async function createTestGlance({ place = null, scenario = 'quiet' } = {}
   }
 
   const ask = async (question, placeId) =>
-    JSON.parse(await runBare(bundle, host, clock, { ask: question, placeId }));
+    JSON.parse(await runBare(bundle, host, deviceClock, { ask: question, placeId }));
 
   if (place) await inApp(placeChosen({ place }));
   return { clock, http, files, surfaces, store, inApp, ask };

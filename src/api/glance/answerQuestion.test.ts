@@ -101,7 +101,17 @@ describe('tornado outlook', () => {
 
   test.each(['offline', 'errors'])('with nothing to go on (%s), it states no risk', async scenario => {
     const { ask } = await createTestGlance({ place: moore, scenario });
-    expect((await ask('outlook')).sentence).toMatch(/^(Could not check [a-z ]+ for Moore\. ?){3}$/);
+    expect((await ask('outlook')).sentence).toMatch(
+      /^(Could not check [a-z ]+ for Moore\. ){3}Follow official[^.]+\.$/,
+    );
+  });
+
+  test('a low score is not left to reassure when the check for warnings fails', async () => {
+    const { ask, http } = await createTestGlance({ place: moore });
+    http.on(NEARBY_WARNINGS, { failure: 'timeout' });
+    expect((await ask('outlook')).sentence).toMatch(
+      /^Could not check.* Low\. That may be too low\..* Follow official/,
+    );
   });
 
   test('an outlook from before the connection was lost is given with its time', async () => {
@@ -118,7 +128,7 @@ describe('nearest tornado', () => {
     const { ask, http } = await createTestGlance({ place: moore, scenario: 'offline' });
     const { sentence, link } = await ask('nearestTornado');
     expect(sentence).toMatch(
-      /to Moore was an E?F\d on \w+ \d+, \d{4}\. Its path came within [\d.]+ miles?\./,
+      /to Moore was an E?F\d on \w+ \d+, \d{4}\. Its path passed about [\d.]+ miles? away\./,
     );
     expect(link).toMatch(/^stormwake:\/\/event\/us-/);
     expect(http.requests).toEqual([]);
@@ -134,7 +144,7 @@ describe('nearest tornado', () => {
       testWording({ region: 'CA' }),
     );
     expect(sentence).toMatch(
-      /an unrated one on .* It touched down within 10 kilometers\. .*notable tornadoes only/,
+      /an unrated one on .* It touched down about 10 kilometers away\. .*notable tornadoes only/,
     );
   });
 });

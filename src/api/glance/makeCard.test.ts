@@ -50,6 +50,52 @@ test('a warning leads the card, and takes the score with it when it ends', async
   expect(shownAt(card, '07:00', '07')).toMatchObject(BLANK);
 });
 
+test('under a watch, the round and one-line sizes still say that the card is stale', async () => {
+  const card = await (await createTestGlance({ place: moore, scenario: 'severe' })).ask('card');
+  expect(shownAt(card, '07:00')).toMatchObject({ badgeDetail: null, summary: 'Tornado Warning' });
+  expect(shownAt(card, '08:30')).toMatchObject({
+    badge: 'Watch',
+    badgeDetail: 'Stale',
+    summary: 'Tornado Watch · Stale',
+  });
+});
+
+test('a watch that could not be checked again keeps its own time, although the weather is new', async () => {
+  const { ask, http, clock } = await createTestGlance({ place: moore, scenario: 'severe' });
+  await ask('card');
+  clock.advance(HOUR_MS);
+  http.on('alerts/active', { failure: 'timeout' });
+  expect((await ask('card')).frames[0]).toMatchObject({ alert: 'Tornado Watch', note: 'Stale · 07:00 CDT' });
+});
+
+test.each([
+  ['fast', HOUR_MS, '08:00', '08:15'],
+  ['slow', -HOUR_MS, '06:00', '06:15'],
+])(
+  'on a phone whose clock is an hour %s, a card ages at the right pace',
+  async (_fault, skewMs, now, later) => {
+    const { ask, http, clock } = await createTestGlance({ place: moore, scenario: 'severe', skewMs });
+    const date = new Date(clock.nowMs()).toUTCString();
+    http.on('alerts/active', async url => ({ ...(await http.fallback.getText({ url })), date }));
+
+    const card = await ask('card');
+
+    expect(shownAt(card, now)).toMatchObject({ alert: 'Tornado Warning', note: 'Updated 07:00 CDT' });
+    expect(shownAt(card, later).note).toBe('Stale · 07:00 CDT');
+  },
+);
+
+test.each([moore, toronto])(
+  'a card for $name is made without Intl, for which a widget has no memory',
+  async place => {
+    // So late, the watch ends on another day, which the card must name.
+    const { ask } = await createTestGlance({ place, scenario: 'severe', time: '22:00', hasIntl: false });
+    const { frames } = await ask('card');
+    expect(frames[0]).toMatchObject({ alert: 'Tornado Warning', band: 'High' });
+    expect(frames.map(frame => frame.alertDetail).join()).toMatch(/Thu \d\d:\d\d [CE]DT/);
+  },
+);
+
 test('a Canadian score is labeled uncalibrated', async () => {
   const { frames } = await (await createTestGlance({ place: toronto })).ask('card');
   expect(frames[0]).toMatchObject({ band: 'Low', scoreLabel: expect.stringContaining('uncalibrated') });

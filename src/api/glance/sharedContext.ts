@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { placeLabel } from '../../utils/places/place';
 import { placeSchema } from '../../utils/places/placeSchema';
+import { zoneSpansAhead } from '../../utils/time/zoneSpans';
 import { TEMP_UNITS, unitsForRegion, WIND_UNITS } from '../../utils/units/units';
 import type { SharedFiles } from './glanceHost';
 
@@ -12,6 +13,15 @@ const contextSchema = v.object({
   savedPlaces: v.array(placeSchema),
   units: v.object({ tempUnit: v.picklist(TEMP_UNITS), windUnit: v.picklist(WIND_UNITS) }),
   uses24HourClock: v.boolean(),
+  zoneSpans: v.array(
+    v.object({
+      timeZone: v.string(),
+      fromMs: v.number(),
+      toMs: v.number(),
+      offsetMs: v.number(),
+      abbreviation: v.string(),
+    }),
+  ),
 });
 
 const fileSchema = v.pipe(
@@ -34,14 +44,22 @@ const BEFORE_FIRST_RUN: SharedContext = {
   savedPlaces: [],
   units: unitsForRegion('US'),
   uses24HourClock: false,
+  zoneSpans: [],
 };
 
-export function writeSharedContext(files: SharedFiles, context: SharedContext): Promise<void> {
-  const placeOptions = context.savedPlaces.map<PlaceOption>(place => ({
-    id: place.id,
-    label: placeLabel(place),
-  }));
-  return files.writeShared(CONTEXT_FILE, JSON.stringify({ version: VERSION, ...context, placeOptions }));
+export function writeSharedContext(
+  files: SharedFiles,
+  choices: Omit<SharedContext, 'zoneSpans'>,
+  nowMs: number,
+): Promise<void> {
+  const { activePlace, savedPlaces } = choices;
+  const placeOptions = savedPlaces.map<PlaceOption>(place => ({ id: place.id, label: placeLabel(place) }));
+  const zones = new Set([activePlace, ...savedPlaces].flatMap(place => place?.timeZone ?? []));
+  const zoneSpans = [...zones].flatMap(zone => zoneSpansAhead(zone, nowMs));
+  return files.writeShared(
+    CONTEXT_FILE,
+    JSON.stringify({ version: VERSION, ...choices, placeOptions, zoneSpans }),
+  );
 }
 
 export async function readSharedContext(files: SharedFiles): Promise<SharedContext> {

@@ -5,7 +5,7 @@ import { assessPotential } from '../potential/assessPotential';
 import type { PotentialScore } from '../potential/potentialScore';
 import type { PotentialSources } from '../potential/potentialSources';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
-import { fetchedOf, type Reading } from '../time/reading';
+import { fetchedOf, type Reading, type ReadingState } from '../time/reading';
 import type { WeatherSnapshot } from '../weather/weatherSnapshot';
 import type { Wording } from '../i18n/wording';
 import type { Asking } from './answer';
@@ -42,8 +42,12 @@ export function buildCard(readings: CardReadings, asking: Asking): GlanceCard {
   const weather = fetchedOf(readings.weather);
 
   const oldModelMs = readings.sources.model.status === 'stale' ? potential?.computedAtMs : undefined;
-  const weatherMs = readings.weather.status === 'stale' ? readings.weather.fetchedAtMs : nowMs;
-  const asOfMs = Math.min(weatherMs, oldModelMs ?? nowMs);
+  const checkedMs = (state: ReadingState<unknown>): number =>
+    state.status === 'stale' ? state.fetchedAtMs : nowMs;
+  const weatherMs = checkedMs(readings.weather);
+  // The small sizes have no room to say beside a watch that the check for a warning failed.
+  const threatMs = alerts.threat ? [readings.alerts.own, readings.alerts.nearby].map(checkedMs) : [];
+  const asOfMs = Math.min(weatherMs, oldModelMs ?? nowMs, ...threatMs);
   const ends = {
     // When a watch or warning ends its successor may be out, and the card would not know.
     current: Math.min(asOfMs + CURRENT_MS, alerts.threat?.alert.expiresMs ?? Infinity),

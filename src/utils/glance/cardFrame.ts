@@ -39,6 +39,7 @@ export function noPlaceFrame(from: number, wording: Wording): GlanceFrame {
     bandLevel: null,
     note: t('glance:card.noPlace'),
     badge: null,
+    badgeDetail: null,
     summary: t('glance:card.noPlace'),
     accessibilityLabel: sentence,
     link,
@@ -76,20 +77,24 @@ function ageFields(
 
 export function cardFrame(facts: FrameFacts, asking: Asking): GlanceFrame {
   const { place, nowMs, wording } = asking;
+  const age = ageFields(facts, asking);
   const frame = {
     ...noPlaceFrame(nowMs, wording),
-    ...ageFields(facts, asking),
+    ...age,
     ...(facts.weather && weatherFields(facts.weather, asking)),
     ...(facts.potential && scoreFields(facts.potential, wording)),
     ...(facts.alerts && frameAlert(facts.alerts, asking)),
   };
-  const { alert, alertDetail, badge, temperature, condition, scoreLabel, score, band, note } = frame;
+  const { alert, alertDetail, temperature, condition, scoreLabel, score, band, note } = frame;
   const spokenScore = score && band && wording.t('glance:card.spokenScore', { scoreLabel, score, band });
   const spoken = [alert, alertDetail, place.name, temperature, condition, spokenScore, note];
   return {
     ...frame,
     place: placeLabel(place),
-    summary: alert ?? (joinFacts(badge, temperature, score && score + frame.scoreScale) || note),
+    badgeDetail: alert && age.badge,
+    summary: alert
+      ? joinFacts(alert, age.badge)
+      : joinFacts(age.badge, temperature, score && score + frame.scoreScale) || note,
     accessibilityLabel: spoken.filter(Boolean).join('. '),
     link: placeLink([alert === null ? 'home' : 'alerts'], place),
   };

@@ -25,6 +25,8 @@ export interface GlanceFrame {
   note: string;
   /** The alert, else the note's caveat, in one word for a round complication. */
   badge: string | null;
+  /** The note's caveat when an alert has the badge. A round complication shows it in place of the score. */
+  badgeDetail: string | null;
   /** The whole frame in one short line. */
   summary: string;
   accessibilityLabel: string;
@@ -36,4 +38,11 @@ export interface GlanceCard {
   frames: GlanceFrame[];
   /** Epoch milliseconds. */
   refreshAt: number;
+}
+
+export function shiftCard({ frames, refreshAt }: GlanceCard, byMs: number): GlanceCard {
+  return {
+    frames: frames.map(frame => ({ ...frame, from: frame.from + byMs })),
+    refreshAt: refreshAt + byMs,
+  };
 }

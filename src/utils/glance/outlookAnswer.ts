@@ -34,7 +34,7 @@ function scoreSentences(situation: Situation, wording: Wording): string {
   const { t, format } = wording;
   const potential = assessPotential(situation, wording);
   if (potential === null) return t('glance:outlook.noScore', { place: place.name });
-  const { score, computedAtMs, calibrated } = potential;
+  const { score, computedAtMs, calibrated, isFloorUnchecked } = potential;
   return joinSentences(
     t(sources.model.status === 'stale' ? 'glance:outlook.scoreAsOf' : 'glance:outlook.score', {
       place: place.name,
@@ -42,6 +42,7 @@ function scoreSentences(situation: Situation, wording: Wording): string {
       band: t(`potential:band.${bandOf(score)}`),
       time: format.zonedTime(computedAtMs, place.timeZone),
     }),
+    isFloorUnchecked && t('glance:outlook.mayBeLow'),
     t(calibrated ? 'glance:outlook.informational' : 'glance:outlook.uncalibrated'),
   );
 }
@@ -51,12 +52,14 @@ export function outlookAnswer(situation: Situation, wording: Wording): Answer {
   const { place, sources, alerts, nowMs } = situation;
   const { t } = wording;
   const asking = { place, nowMs, wording };
+  const hasFailed = (alerts.failure ?? alerts.nearbyFailure) !== null;
   const unchecked = alerts.failure ? 'glance:alerts.failed' : 'glance:alerts.nearbyFailed';
   const sentence = joinSentences(
-    (alerts.failure ?? alerts.nearbyFailure) && t(unchecked, { place: place.name }),
+    hasFailed && t(unchecked, { place: place.name }),
     alerts.threat && threatSentence(alerts.threat, asking),
     sources.risks ? outlookSentences(sources.risks, asking) : `${t('outlooks:contiguousOnly')}.`,
     scoreSentences(situation, wording),
+    hasFailed && t('common:safety.followOfficial'),
   );
   return { sentence, link: placeLink([sources.risks ? 'outlooks' : 'potential'], place) };
 }

@@ -22,16 +22,12 @@ export interface MeasureFormat {
   width: (metres: number) => Quantity;
 }
 
-const numberFormats: Intl.NumberFormat[] = [];
-
+/** Made without `Intl`, whose tables a widget has no memory for. */
 function number(value: number, decimals = 0): string {
-  const format = (numberFormats[decimals] ??= new Intl.NumberFormat('en-US', {
-    minimumFractionDigits: decimals,
-    maximumFractionDigits: decimals,
-  }));
   // 13.85 miles comes back from kilometers as 13.8497, and must still round up.
   const rounded = Math.round(Number((value * 10 ** decimals).toFixed(2))) / 10 ** decimals;
-  return (rounded < 0 ? '−' : '') + format.format(Math.abs(rounded));
+  const digits = Math.abs(rounded).toFixed(decimals);
+  return (rounded < 0 ? '−' : '') + digits.replace(/^\d+/, whole => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 
 export function createMeasureFormat(t: Translate, { tempUnit, windUnit }: Units): MeasureFormat {
@@ -40,7 +36,8 @@ export function createMeasureFormat(t: Translate, { tempUnit, windUnit }: Units)
   function quantity(amount: number, key: keyof typeof unitWords.symbol, decimals = 0): Quantity {
     const value = number(amount, decimals);
     const unit = t(`units:symbol.${key}`);
-    const spoken = t(`units:spoken.${key}`, { value, count: Number(amount.toFixed(decimals)) });
+    // Given a count, i18next would turn to `Intl` for the plural.
+    const spoken = t(`units:spoken.${key}_${value === '1' ? 'one' : 'other'}`, { value });
     return { value, unit, text: `${value} ${unit}`, spoken };
   }
 

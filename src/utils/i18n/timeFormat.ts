@@ -1,5 +1,6 @@
-import { MINUTE_MS } from '../time/durations';
-import { wallClock, zoneAbbreviation } from '../time/zones';
+import { DAY_MS, MINUTE_MS } from '../time/durations';
+import { zoneAbbreviation, zoneRuleAt } from '../time/zones';
+import type { ZoneSpan } from '../time/zoneSpans';
 import type { Translate } from './createI18n';
 
 const DATE_STYLES = {
@@ -13,11 +14,9 @@ const DATE_STYLES = {
   monthYear: { year: 'numeric', month: 'long' },
   /** April */
   month: { month: 'long' },
-  /** Wed */
-  weekday: { weekday: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES | 'weekday';
 
 /** Every instant is shown in the zone of its place or event, never in the device's. */
 export interface TimeFormat {
@@ -32,6 +31,7 @@ export interface TimeFormat {
   /** "CDT" */
   zone: (timeMs: number, timeZone: string) => string;
   date: (timeMs: number, timeZone: string, style?: DateStyle) => string;
+  isSameDay: (timeMs: number, otherMs: number, timeZone: string) => boolean;
   /** A calendar day given as YYYY-MM-DD. */
   day: (isoDay: string, style?: DateStyle) => string;
   /** "39 min", "4 h 18 min" or "2 d 3 h", rounded up to the minute. */
@@ -41,15 +41,30 @@ export interface TimeFormat {
 const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 
 function formatDate(wall: Date, style: DateStyle = 'medium'): string {
+  // "Wed" is the only date on a card, so it does without `Intl`.
+  if (style === 'weekday') return wall.toUTCString().slice(0, 3);
   dateFormats[style] ??= new Intl.DateTimeFormat('en-US', { ...DATE_STYLES[style], timeZone: 'UTC' });
   return dateFormats[style].format(wall);
 }
 
-function time24(timeMs: number, timeZone: string): string {
-  return wallClock(timeMs, timeZone).toISOString().slice(11, 16);
-}
+/** Within `zoneSpans` a time is told without `Intl`, whose tables a widget has no memory for. */
+export function createTimeFormat(t: Translate, uses24HourClock: boolean, zoneSpans: ZoneSpan[]): TimeFormat {
+  const spanAt = (timeMs: number, timeZone: string): ZoneSpan | undefined =>
+    zoneSpans.find(span => span.timeZone === timeZone && span.fromMs <= timeMs && timeMs < span.toMs);
 
-export function createTimeFormat(t: Translate, uses24HourClock: boolean): TimeFormat {
+  /** A date whose UTC fields read what the clocks in the zone showed at that instant. */
+  const wallClock = (timeMs: number, timeZone: string): Date =>
+    new Date(timeMs + (spanAt(timeMs, timeZone) ?? zoneRuleAt(timeMs, timeZone)).offsetMs);
+
+  const dayNumber = (timeMs: number, timeZone: string): number =>
+    Math.floor(wallClock(timeMs, timeZone).getTime() / DAY_MS);
+
+  const time24: TimeFormat['time24'] = (timeMs, timeZone) =>
+    wallClock(timeMs, timeZone).toISOString().slice(11, 16);
+
+  const zone: TimeFormat['zone'] = (timeMs, timeZone) =>
+    spanAt(timeMs, timeZone)?.abbreviation ?? zoneAbbreviation(timeMs, timeZone);
+
   function clock(timeMs: number, timeZone: string, showsMinutes: boolean): string {
     const text = time24(timeMs, timeZone);
     if (uses24HourClock) return showsMinutes ? text : `${text.slice(0, 2)}:00`;
@@ -60,11 +75,12 @@ export function createTimeFormat(t: Translate, uses24HourClock: boolean): TimeFo
 
   return {
     time: (timeMs, timeZone) => clock(timeMs, timeZone, true),
-    zonedTime: (timeMs, timeZone) => `${clock(timeMs, timeZone, true)} ${zoneAbbreviation(timeMs, timeZone)}`,
+    zonedTime: (timeMs, timeZone) => `${clock(timeMs, timeZone, true)} ${zone(timeMs, timeZone)}`,
     time24,
     hour: (timeMs, timeZone) => clock(timeMs, timeZone, false),
-    zone: zoneAbbreviation,
+    zone,
     date: (timeMs, timeZone, style) => formatDate(wallClock(timeMs, timeZone), style),
+    isSameDay: (timeMs, otherMs, timeZone) => dayNumber(timeMs, timeZone) === dayNumber(otherMs, timeZone),
     day: (isoDay, style) => formatDate(new Date(isoDay), style),
     duration: durationMs => {
       const totalMinutes = Math.ceil(durationMs / MINUTE_MS);

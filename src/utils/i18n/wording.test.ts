@@ -18,6 +18,14 @@ test('distances follow the wind unit', () => {
   ]);
 });
 
+test('large numbers are grouped, and their decimals are not', () => {
+  expect([us.number(999.6), us.number(-1234567), us.number(1234.5678, 4)]).toEqual([
+    '1,000',
+    '−1,234,567',
+    '1,234.5678',
+  ]);
+});
+
 test('a voice says the unit in full', () => {
   expect([us.distance(1.7).spoken, canada.distance(1.7).spoken]).toEqual(['1 mile', '2 kilometers']);
 });

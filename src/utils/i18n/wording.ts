@@ -1,3 +1,4 @@
+import type { ZoneSpan } from '../time/zoneSpans';
 import type { Units } from '../units/units';
 import type { Translate } from './createI18n';
 import { createMeasureFormat, type MeasureFormat } from './measureFormat';
@@ -9,8 +10,16 @@ export interface Wording {
   format: MeasureFormat & TimeFormat;
 }
 
-export function createWording(t: Translate, units: Units, uses24HourClock: boolean): Wording {
-  return { t, format: { ...createMeasureFormat(t, units), ...createTimeFormat(t, uses24HourClock) } };
+export function createWording(
+  t: Translate,
+  units: Units,
+  uses24HourClock: boolean,
+  zoneSpans: ZoneSpan[] = [],
+): Wording {
+  return {
+    t,
+    format: { ...createMeasureFormat(t, units), ...createTimeFormat(t, uses24HourClock, zoneSpans) },
+  };
 }
 
 /** Joins the facts of a caption with middle dots, leaving out those that are missing. */

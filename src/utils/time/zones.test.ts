@@ -1,6 +1,7 @@
 import moment from 'moment-timezone';
 import { DAY_MS, MINUTE_MS } from './durations';
 import { localDay, zoneAbbreviation, zoneRuleAt } from './zones';
+import { zoneSpansAhead } from './zoneSpans';
 
 test('agrees with current tzdata in every U.S. and Canadian zone, whatever the device carries', () => {
   const zones = ['US', 'CA', 'PR'].flatMap(country => moment.tz.zonesForCountry(country));
@@ -25,3 +26,15 @@ test('a tornado of the 1950s has its zone by name', () => {
   expect(zoneAbbreviation(Date.parse('1953-05-29T02:00Z'), 'America/Denver')).toBe('MST');
   expect(zoneAbbreviation(Date.parse('1953-06-09T21:08Z'), 'America/New_York')).toBe('EDT');
 });
+
+test.each(['America/Chicago', 'America/St_Johns', 'America/Phoenix', 'America/Edmonton'])(
+  'the spans of %s cover the year ahead, and change when its clocks do',
+  zone => {
+    const nowMs = Date.parse('2026-02-11T17:43:21Z');
+    const spans = zoneSpansAhead(zone, nowMs);
+    for (let timeMs = Date.UTC(2026, 1, 11); timeMs < nowMs + 365 * DAY_MS; timeMs += 30 * MINUTE_MS) {
+      const { offsetMs } = spans.find(span => span.fromMs <= timeMs && timeMs < span.toMs);
+      expect(offsetMs / MINUTE_MS).toBe(-moment.tz.zone(zone).utcOffset(timeMs));
+    }
+  },
+);

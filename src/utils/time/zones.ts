@@ -70,12 +70,7 @@ export function zoneAbbreviation(timeMs: number, timeZone: string): string {
   return (seasons.find(season => season.offsetMs === rule.offsetMs) ?? rule).abbreviation;
 }
 
-/** A date whose UTC fields read what the clocks in the zone showed at that instant. */
-export function wallClock(timeMs: number, timeZone: string): Date {
-  return new Date(timeMs + zoneRuleAt(timeMs, timeZone).offsetMs);
-}
-
 /** The calendar day in the zone, as YYYY-MM-DD. */
 export function localDay(timeMs: number, timeZone: string): string {
-  return wallClock(timeMs, timeZone).toISOString().slice(0, 10);
+  return new Date(timeMs + zoneRuleAt(timeMs, timeZone).offsetMs).toISOString().slice(0, 10);
 }

@@ -6,8 +6,8 @@ export const glance = {
   nearest: {
     rated: 'The nearest tornado on record to {{place}} was an {{rating}} on {{date}}.',
     unrated: 'The nearest tornado on record to {{place}} was an unrated one on {{date}}.',
-    path: 'Its path came within {{distance}}.',
-    touchdown: 'It touched down within {{distance}}.',
+    path: 'Its path passed about {{distance}} away.',
+    touchdown: 'It touched down about {{distance}} away.',
     notableOnly: 'This covers notable tornadoes only.',
     canadianGaps: 'Canadian records have gaps before 1980 and from 2010 to 2016.',
   },
@@ -32,6 +32,7 @@ export const glance = {
     score: 'Tornado potential for {{place}} is {{score}} out of 10, {{band}}.',
     scoreAsOf: 'Tornado potential for {{place}} was {{score}} out of 10, {{band}}, at {{time}}.',
     noScore: 'Could not check the tornado potential for {{place}}.',
+    mayBeLow: 'That may be too low.',
     informational: 'The score is informational, not a warning.',
     uncalibrated: 'The score is informational, and uncalibrated in Canada.',
   },

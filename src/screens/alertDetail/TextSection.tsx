@@ -8,6 +8,9 @@ import { spacing } from '../shared/theme/theme';
 /** A teletype bullet, then perhaps a label: "* WHAT...Gusts of 50 mph." */
 const PARAGRAPH = /^(?:\* )?(?:([A-Z]+(?: [A-Z]+)?)\.\.\.(?=\S))?(.*)$/s;
 
+/** Columns that were lined up with spaces fall apart in proportional type. */
+const COLUMN_GAP = / {3,}/g;
+
 interface Props {
   title: string;
   /** A first paragraph, in heavier type. */
@@ -32,7 +35,7 @@ export function TextSection({ title, lead, paragraphs }: Props): ReactNode {
           return (
             <Text key={index} selectable style={styles.prose}>
               {label !== undefined && <Text variant="overline" color="textSecondary">{`${label}\n`}</Text>}
-              {text}
+              {text?.replace(COLUMN_GAP, ' · ')}
             </Text>
           );
         })}

@@ -8,7 +8,8 @@ import { useWording } from '../shared/hooks/useWording';
 export function NoAlerts({ summary }: { summary: AlertSummary }): ReactNode {
   const { t } = useWording();
   if (summary.isAllClear) {
-    const detail = t(summary.nearby.length > 0 ? 'alerts:nearby.stayReady' : 'alerts:emptyDetail');
+    const noneNearby = t(summary.nearbyFailure ? 'alerts:nearby.notRuledOut' : 'alerts:emptyDetail');
+    const detail = summary.nearby.length > 0 ? t('alerts:nearby.stayReady') : noneNearby;
     return <EmptyState icon="bell-outline" title={t('alerts:empty')} detail={detail} />;
   }
   if (summary.failure === null) return <Loading />;

@@ -23,7 +23,10 @@ export interface AlertSummary {
   nearby: NearbyWarning[];
   /** A tornado warning here, else one nearby, else a tornado watch. */
   threat: TornadoThreat | null;
-  /** The only ground for saying that the place has no alerts: a current, whole reply that lists none. */
+  /**
+   * The only ground for saying that the place has no alerts: a current, whole reply that lists none.
+   * It also waits for the nearby search to end, which may yet bring a warning that covers the place.
+   */
   isAllClear: boolean;
   failure: SourceFailure | null;
   nearbyFailure: SourceFailure | null;
@@ -47,9 +50,12 @@ function threatOf(alerts: Alert[], [nearest]: NearbyWarning[]): TornadoThreat | 
   return watch ? { kind: 'watch', alert: watch } : null;
 }
 
-/** A list that has emptied since it was asked for does not count: a successor may be out. */
-function listsNone(own: AlertReading): boolean {
-  return own.status === 'fresh' && !own.value.some(message => isInForce(message, own.fetchedAtMs));
+/** A list is out of date once an alert in it has expired since it was asked for: a successor may be out. */
+function isCurrent(reading: AlertReading, nowMs: number): boolean {
+  return (
+    reading.status === 'fresh' &&
+    reading.value.every(message => isInForce(message, nowMs) || !isInForce(message, reading.fetchedAtMs))
+  );
 }
 
 export function summarizeAlerts(
@@ -67,13 +73,15 @@ export function summarizeAlerts(
   const nearby = around
     .filter(warning => !alerts.some(alert => isSameAlert(alert, warning.alert)))
     .sort((a, b) => (a.distanceKm ?? NEARBY_KM) - (b.distanceKm ?? NEARBY_KM));
+  const nearbyFailure = failureOf(readings.nearby);
+  const hasLookedAround = nearbyFailure !== null || isCurrent(readings.nearby, nowMs);
 
   return {
     alerts,
     nearby,
     threat: threatOf(alerts, nearby),
-    isAllClear: listsNone(readings.own) && alerts.length === 0,
+    isAllClear: alerts.length === 0 && isCurrent(readings.own, nowMs) && hasLookedAround,
     failure: failureOf(readings.own),
-    nearbyFailure: failureOf(readings.nearby),
+    nearbyFailure,
   };
 }

@@ -7,14 +7,19 @@ import { isTornadoWarning } from './alertKind';
 import type { NearbyWarning, TornadoThreat } from './alertSummary';
 import { reflow } from './reflow';
 
-export function nearbyTitle(wording: Wording, { distanceKm }: NearbyWarning): string {
-  if (distanceKm === null) return wording.t('alerts:nearby.titleUnplaced');
-  return wording.t('alerts:nearby.title', { distance: gapDistance(wording, distanceKm).text });
+/** The service calls a Tornado Emergency a Tornado Warning, and marks it only with a tag. */
+export function gravestName({ t }: Wording, { tags, event }: Alert): string {
+  return tags.includes('emergency') ? t('alerts:tag.emergency') : event;
+}
+
+export function nearbyTitle(wording: Wording, { alert, distanceKm }: NearbyWarning): string {
+  const event = gravestName(wording, alert);
+  if (distanceKm === null) return wording.t('alerts:nearby.titleUnplaced', { event });
+  return wording.t('alerts:nearby.title', { event, distance: gapDistance(wording, distanceKm).text });
 }
 
 export function threatTitle(wording: Wording, threat: TornadoThreat): string {
-  if (threat.kind === 'nearby') return nearbyTitle(wording, threat);
-  return threat.alert.tags.includes('emergency') ? wording.t('alerts:tag.emergency') : threat.alert.event;
+  return threat.kind === 'nearby' ? nearbyTitle(wording, threat) : gravestName(wording, threat.alert);
 }
 
 export function untilText(wording: Wording, { expiresMs }: Alert, nowMs: number, timeZone: string): string {

@@ -3,12 +3,19 @@ import { StyleSheet } from 'react-native';
 import type { Country } from '../../../utils/places/place';
 import { Text } from '../components/Text';
 import { useWording } from '../hooks/useWording';
+import type { Color } from '../theme/useColor';
 
 /** Canada's licence asks for this credit, word for word, wherever its data is shown. */
-export function AgencyCredit({ agency }: { agency: Country }): ReactNode {
+export function AgencyCredit({
+  agency,
+  color = 'textTertiary',
+}: {
+  agency: Country;
+  color?: Color;
+}): ReactNode {
   const { t } = useWording();
   return (
-    <Text variant="caption" color="textTertiary" style={styles.credit}>
+    <Text variant="caption" color={color} style={styles.credit}>
       {t(`alerts:credit.${agency}`)}
     </Text>
   );

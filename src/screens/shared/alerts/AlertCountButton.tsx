@@ -25,7 +25,7 @@ export function AlertCountButton({ place }: { place: Place }): ReactNode {
     >
       <Icon name={hasAny ? 'bell' : 'bell-outline'} color={status?.colors.text} size={18} />
       <Text variant="label">
-        {status?.label ?? wording.t(summary.isAllClear ? 'alerts:none' : 'alerts:title')}
+        {status?.labels[0] ?? wording.t(summary.isAllClear ? 'alerts:none' : 'alerts:checking')}
       </Text>
     </Touchable>
   );

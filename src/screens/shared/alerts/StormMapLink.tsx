@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../components/Card';
 import { Icon } from '../components/Icon';
-import { ListCard } from '../components/ListCard';
 import { ListRow } from '../components/ListRow';
 import { useWording } from '../hooks/useWording';
 
-export function StormMapLink(): ReactNode {
+export function StormMapLink({ look }: { look?: 'sky' }): ReactNode {
   const { t } = useWording();
   const navigation = useNavigation();
   return (
-    <ListCard>
+    <Card look={look} style={styles.card}>
       <ListRow
         icon="radar"
         color="accent"
@@ -19,6 +20,8 @@ export function StormMapLink(): ReactNode {
       >
         <Icon name="chevron-right" size={20} />
       </ListRow>
-    </ListCard>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: 0 } });

@@ -20,7 +20,7 @@ export function useAlertBadge(): AlertBadge | null {
   const { fill, ink } = status.colors;
   return {
     text: status.mark,
-    spokenLabel: wording.t('alerts:tabLabel', { status: status.label }),
+    spokenLabel: wording.t('alerts:tabLabel', { status: status.labels.join(', ') }),
     fill,
     ink,
   };

@@ -12,13 +12,27 @@ test('offline, Home keeps the weather under its time, and the warning that is st
   await expect(page.getByTestId('forecast-hour')).toHaveCount(24);
   await expect(page.getByTestId('alert-banner')).toContainText('Tornado Warning');
   const temperature = await page.getByTestId('home-temperature').innerText();
+  const firstHour = page.getByTestId('forecast-hour').first();
+  await expect(firstHour).toHaveAccessibleName(`Now · Thunderstorms · ${temperature}`);
 
   await page.goto('/home?scenario=offline');
 
   await expect(page.getByText('Alerts not checked')).toBeVisible();
   await expect(page.getByText('cached at 16:20').first()).toBeVisible();
   await expect(page.getByTestId('home-temperature')).toHaveText(temperature);
+  await expect(firstHour).toContainText('4 pm');
   await expect(page.getByTestId('alert-banner')).toContainText('Tornado Warning');
+});
+
+test('a tornado warning is the first thing on Home, which also leads to the storm map', async ({ page }) => {
+  // As little room as the smallest phone has with the largest text.
+  await page.setViewportSize({ width: 320, height: 284 });
+  await page.goto(`/home?${at(moore)}`);
+  await expect(page.getByTestId('home-temperature')).toBeVisible();
+  await expect(page.getByTestId('alert-banner')).toBeInViewport({ ratio: 1 });
+
+  await page.getByRole('button', { name: /Storm map/ }).click();
+  await expect(page).toHaveURL(/storm-map/);
 });
 
 test('units change everywhere, and Clear cache keeps them and the place', async ({ page }) => {

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, RefreshControl } from 'react-native';
+import { createDemoHttp } from '../../../dev/demo/demoHttp';
+import { FakeClock } from '../../../test/fakes/FakeClock';
 import { FakeHttp } from '../../../test/fakes/FakeHttp';
 import { renderApp } from '../../../test/fakes/renderApp';
 import {
@@ -63,6 +65,30 @@ test('an expired warning leaves at once, but the all-clear waits for a later che
   expect(http.requests).toEqual([expect.stringContaining(NWS_POINT)]);
 });
 
+test('when a warning that only the nearby search listed expires, the all-clear waits for that search', async () => {
+  const covering = nwsAlert({ geometry: boxEastOf(moore, -10), ends: minute(0.5) });
+  const { http, wait } = await open('alerts', { nearby: [covering] });
+  expect(screen.getByTestId('alert-card')).toBeOnTheScreen();
+  http.on(NWS_WARNINGS, NO_REPLY);
+  await wait(30 * SECOND_MS);
+  expect(screen.queryByTestId('alert-card')).toBeNull();
+  expect(screen.queryByText(ALL_CLEAR)).toBeNull();
+});
+
+test('the count on the tab hides neither a failed check nor a warning nearby', async () => {
+  const { http, wait } = await open('alerts', { own: [nwsAlert({ event: 'Wind Advisory' })] });
+  http.isOffline = true;
+  await wait(5 * MINUTE_MS);
+  expect(screen.getByLabelText('Alerts, 1 alert, Not checked')).toHaveTextContent(/1\?/);
+
+  http.isOffline = false;
+  const parameters = { tornadoDamageThreat: ['CATASTROPHIC'] };
+  http.reply(NWS_WARNINGS, collection(nwsAlert({ geometry: boxEastOf(moore, 16), parameters })));
+  await wait(MINUTE_MS);
+  expect(screen.getByLabelText('Alerts, 1 alert, Warning nearby')).toHaveTextContent(/1!/);
+  expect(screen.getByText('Tornado Emergency 10 mi away')).toBeOnTheScreen();
+});
+
 test('a pull brings a new alert, with its start if it has not begun', async () => {
   const { http } = await open('alerts');
   http.reply(
@@ -120,6 +146,20 @@ test('an open warning follows its upgrade, and says when it is withdrawn', async
   http.reply(NWS_POINT, collection());
   await wait(MINUTE_MS);
   expect(screen.getByText('This alert is no longer listed')).toBeOnTheScreen();
+});
+
+test('Home keeps the present weather when only its forecast fails, and a retry brings the hours', async () => {
+  const clock = new FakeClock();
+  const http = new FakeHttp(createDemoHttp('quiet', clock)).on('hourly', { status: 500, body: '' });
+  await renderApp({ place: moore, http, clock });
+  await settle();
+  expect(screen.getByTestId('home-temperature')).toHaveTextContent(/\d°/);
+  expect(screen.getByText('Hourly forecast unavailable')).toBeOnTheScreen();
+
+  http.routes.shift();
+  fireEvent.press(screen.getByText('Retry'));
+  await settle();
+  expect(screen.getAllByTestId('forecast-hour')).toHaveLength(24);
 });
 
 test('a link to an alert that cannot be checked does not say that it is over', async () => {

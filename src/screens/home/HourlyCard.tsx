@@ -2,25 +2,31 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { joinFacts } from '../../utils/i18n/wording';
 import type { Locality } from '../../utils/places/place';
+import { MINUTE_MS } from '../../utils/time/durations';
+import { fetchedOf } from '../../utils/time/reading';
 import { isNightAt } from '../../utils/weather/sunAndMoon';
-import type { HourForecast } from '../../utils/weather/weatherSnapshot';
+import type { HourForecast, WeatherSnapshot } from '../../utils/weather/weatherSnapshot';
+import { Button } from '../shared/components/Button';
 import { Card } from '../shared/components/Card';
 import { Icon } from '../shared/components/Icon';
+import { Notice } from '../shared/components/Notice';
 import { Row } from '../shared/components/Row';
 import { Text } from '../shared/components/Text';
+import { useNow } from '../shared/hooks/useClockSelector';
+import type { LiveReading } from '../shared/hooks/useFeed';
 import { useWording } from '../shared/hooks/useWording';
 import { spacing } from '../shared/theme/theme';
 import { conditionIcon } from '../shared/weather/conditionIcon';
 
-function Hour({
-  hour: { timeMs, tempC, symbol },
-  place,
-}: {
+interface HourProps {
   hour: HourForecast;
+  isNow: boolean;
   place: Locality;
-}): ReactNode {
+}
+
+function Hour({ hour: { timeMs, tempC, symbol }, isNow, place }: HourProps): ReactNode {
   const { t, format } = useWording();
-  const time = format.hour(timeMs, place.timeZone);
+  const time = isNow ? t('home:now') : format.hour(timeMs, place.timeZone);
   const temperature = tempC === null ? null : format.temperature(tempC);
   return (
     <View
@@ -30,7 +36,7 @@ function Hour({
       aria-label={joinFacts(time, symbol && t(`weather:condition.${symbol}`), temperature)}
       style={styles.hour}
     >
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color={isNow ? 'text' : 'textSecondary'}>
         {time}
       </Text>
       <Icon name={conditionIcon(symbol, isNightAt(place, timeMs))} color="text" />
@@ -39,8 +45,37 @@ function Hour({
   );
 }
 
-export function HourlyCard({ hours, place }: { hours: HourForecast[]; place: Locality }): ReactNode {
+export function HourlyCard({
+  reading,
+  place,
+}: {
+  reading: LiveReading<WeatherSnapshot>;
+  place: Locality;
+}): ReactNode {
   const { t, format } = useWording();
+  const nowMs = useNow(MINUTE_MS);
+  const weather = fetchedOf(reading.state)?.value;
+  // Only current weather may be called "Now". Old weather has a notice of its own.
+  const isFresh = reading.state.status === 'fresh';
+  if (!weather?.hourly.length) {
+    return (
+      isFresh && (
+        <Notice icon="alert-circle-outline" look="sky" title={t('home:noHours')}>
+          <Button
+            look="text"
+            label={t('common:retry')}
+            isBusy={reading.isChecking}
+            onPress={() => void reading.refresh()}
+          />
+        </Notice>
+      )
+    );
+  }
+
+  const { hourly, tempC, symbol } = weather;
+  const now = { timeMs: nowMs, tempC, symbol };
+  const coming = hourly.filter(hour => hour.timeMs > nowMs);
+  const hours = isFresh ? [now, ...coming].slice(0, hourly.length) : hourly;
   const tempsC = hours.flatMap(hour => hour.tempC ?? []);
   return (
     <Card look="sky" style={styles.card}>
@@ -64,7 +99,7 @@ export function HourlyCard({ hours, place }: { hours: HourForecast[]; place: Loc
         contentContainerStyle={styles.strip}
       >
         {hours.map(hour => (
-          <Hour key={hour.timeMs} hour={hour} place={place} />
+          <Hour key={hour.timeMs} hour={hour} isNow={hour === now} place={place} />
         ))}
       </ScrollView>
     </Card>

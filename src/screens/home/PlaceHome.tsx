@@ -2,8 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Place } from '../../utils/places/place';
 import { fetchedOf } from '../../utils/time/reading';
-import { AlertBanner } from '../shared/alerts/AlertBanner';
+import { AgencyCredit } from '../shared/alerts/AgencyCredit';
+import { AlertCheckNotice } from '../shared/alerts/AlertCheckNotice';
 import { AlertCountButton } from '../shared/alerts/AlertCountButton';
+import { StormMapLink } from '../shared/alerts/StormMapLink';
+import { ThreatBanner } from '../shared/alerts/ThreatBanner';
 import { useAlerts } from '../shared/alerts/useAlerts';
 import { deferred } from '../shared/components/deferred';
 import { ReadingView } from '../shared/components/ReadingView';
@@ -28,9 +31,7 @@ export function PlaceHome({ place }: { place: Place }): ReactNode {
   const alerts = useAlerts(place);
   const refreshable = [reading, alerts, usePotential(place)];
   const weather = fetchedOf(reading.state)?.value;
-  const sky = weather?.symbol
-    ? { condition: weather.symbol, isNight: weather.isNight, moonPhase: weather.moonPhase }
-    : null;
+  const sky = weather?.symbol ? { condition: weather.symbol, isNight: weather.isNight } : null;
   // The alerts already say that there is no connection, and the weather carries its time.
   const isCachedOffline = reading.state.status === 'stale' && alerts.failure?.kind === 'offline';
   return (
@@ -40,8 +41,9 @@ export function PlaceHome({ place }: { place: Place }): ReactNode {
           <PlaceButton look="title" />
           <AlertCountButton place={place} />
         </Row>
+        {alerts.threat && <ThreatBanner threat={alerts.threat} timeZone={place.timeZone} />}
         <CurrentWeather state={reading.state} timeZone={place.timeZone} />
-        <AlertBanner place={place} look="sky" />
+        <AlertCheckNotice alerts={alerts} timeZone={place.timeZone} look="sky" />
         <PlaceNotice look="sky" />
         {!isCachedOffline && (
           <ReadingView
@@ -52,9 +54,11 @@ export function PlaceHome({ place }: { place: Place }): ReactNode {
             placeholder={null}
           />
         )}
-        {weather && weather.hourly.length > 0 && <HourlyCard hours={weather.hourly} place={place} />}
+        <HourlyCard reading={reading} place={place} />
         <PotentialCard place={place} />
+        <StormMapLink look="sky" />
         {reading.state.status !== 'loading' && <HistoryCard place={place} />}
+        {place.country === 'CA' && <AgencyCredit agency="CA" color="textOnSky" />}
       </ScrollColumn>
     </SkyScreen>
   );

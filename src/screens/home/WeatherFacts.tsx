@@ -2,13 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { compassPoint } from '../../utils/geo/compass';
 import type { Wording } from '../../utils/i18n/wording';
-import { HOUR_MS } from '../../utils/time/durations';
-import { moonAt } from '../../utils/weather/sunAndMoon';
 import type { WeatherSnapshot } from '../../utils/weather/weatherSnapshot';
 import { Icon, type IconName } from '../shared/components/Icon';
 import { Row } from '../shared/components/Row';
 import { Text } from '../shared/components/Text';
-import { useNow } from '../shared/hooks/useClockSelector';
 import { useWording } from '../shared/hooks/useWording';
 import { spacing } from '../shared/theme/theme';
 
@@ -30,11 +27,10 @@ function Fact({ icon, text, spoken }: { icon: IconName; text: string; spoken?: s
   );
 }
 
-/** Wind, humidity and, at night, the moon. What the agency did not report is left out. */
+/** Wind and humidity. What the agency did not report is left out. */
 export function WeatherFacts({ weather }: { weather: WeatherSnapshot }): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
-  const moon = moonAt(useNow(HOUR_MS));
   const wind = windText(wording, weather);
   return (
     <Row wrap gap="md" style={styles.facts}>
@@ -45,7 +41,6 @@ export function WeatherFacts({ weather }: { weather: WeatherSnapshot }): ReactNo
           text={t('home:humidity', { percent: format.number(weather.humidityPct) })}
         />
       )}
-      {weather.isNight && <Fact icon="weather-night" text={t(`weather:moon.${moon.name}`)} />}
     </Row>
   );
 }

@@ -1,13 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { HOUR_MS } from '../../utils/time/durations';
-import { moonAt } from '../../utils/weather/sunAndMoon';
 import { CONDITIONS, type Condition } from '../../utils/weather/weatherSnapshot';
 import { Card } from '../shared/components/Card';
 import { Text } from '../shared/components/Text';
 import { Touchable } from '../shared/components/Touchable';
-import { useNow } from '../shared/hooks/useClockSelector';
 import { useWording } from '../shared/hooks/useWording';
+import { Orb } from '../shared/sky/Orb';
 import { SkyPicture } from '../shared/sky/SkyPicture';
 import { radius, spacing } from '../shared/theme/theme';
 import { DayNightRow } from './DayNightRow';
@@ -17,7 +15,6 @@ export function SkyGallery(): ReactNode {
   const { t } = useWording();
   const [isNight, setIsNight] = useState(false);
   const [previewed, setPreviewed] = useState<Condition | null>(null);
-  const time = { isNight, moonPhase: moonAt(useNow(HOUR_MS)).phase };
   return (
     <Card style={styles.card}>
       <DayNightRow title={t('settings:sky.title')} isNight={isNight} onChange={setIsNight} />
@@ -38,7 +35,10 @@ export function SkyGallery(): ReactNode {
             >
               <View style={styles.window}>
                 <View style={styles.crop}>
-                  <SkyPicture condition={condition} {...time} />
+                  <SkyPicture condition={condition} isNight={isNight} />
+                </View>
+                <View style={styles.orb}>
+                  <Orb condition={condition} isNight={isNight} />
                 </View>
               </View>
               <Text variant="caption" color="textSecondary">
@@ -50,7 +50,7 @@ export function SkyGallery(): ReactNode {
       </ScrollView>
       {previewed && (
         <SkyPreview
-          sky={{ condition: previewed, ...time }}
+          sky={{ condition: previewed, isNight }}
           onShow={setPreviewed}
           onChangeNight={setIsNight}
         />
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
   tiles: { gap: spacing.sm, paddingHorizontal: spacing.cardPadding },
   tile: { alignItems: 'center', gap: spacing.sm },
   window: { width: 84, height: 96, borderRadius: radius.control, overflow: 'hidden' },
-  // The top right of the sky, where the sun, the moon and the lightning are.
+  // The top right of the sky, where the glow and the lightning are.
   crop: { position: 'absolute', right: 0, width: '170%', height: '300%' },
+  orb: { width: 36, height: 36, margin: 'auto' },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CONDITIONS, type Condition } from '../../utils/weather/weatherSnapshot';
 import { Card } from '../shared/components/Card';
 import { Fill } from '../shared/components/Fill';
@@ -9,13 +9,14 @@ import { Row } from '../shared/components/Row';
 import { ScrollColumn } from '../shared/components/ScrollColumn';
 import { Text } from '../shared/components/Text';
 import { useWording } from '../shared/hooks/useWording';
-import type { SkyProps } from '../shared/sky/SkyPicture';
+import { Orb } from '../shared/sky/Orb';
+import type { SkyLook } from '../shared/sky/skyGradient';
 import { SkyScreen } from '../shared/sky/SkyScreen';
 import { spacing } from '../shared/theme/theme';
 import { DayNightRow } from './DayNightRow';
 
 interface Props {
-  sky: SkyProps;
+  sky: SkyLook;
   /** Null closes the preview. */
   onShow: (condition: Condition | null) => void;
   onChangeNight: (isNight: boolean) => void;
@@ -32,6 +33,9 @@ export function SkyPreview({ sky, onShow, onChangeNight }: Props): ReactNode {
       <SkyScreen sky={sky}>
         <ScrollColumn>
           <IconButton icon="close" label={t('common:close')} onPress={close} style={styles.close} />
+          <View style={styles.orb}>
+            <Orb {...sky} />
+          </View>
           <Fill />
           <Card look="sky">
             <DayNightRow title={name} isNight={sky.isNight} onChange={onChangeNight} />
@@ -51,5 +55,6 @@ export function SkyPreview({ sky, onShow, onChangeNight }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   close: { alignSelf: 'flex-start', marginTop: spacing.sm },
+  orb: { width: 96, height: 96, alignSelf: 'flex-end', marginRight: spacing.xl },
   note: { flex: 1, textAlign: 'center' },
 });

@@ -21,7 +21,6 @@ export interface Moon {
   phase: number;
   /** The share of the disc that is lit, from 0 to 1. */
   lit: number;
-  isWaxing: boolean;
   name: (typeof PHASE_ENDS)[number][1];
 }
 
@@ -30,7 +29,7 @@ export function isNightAt({ lat, lon }: Point, timeMs: number): boolean {
 }
 
 export function moonAt(timeMs: number): Moon {
-  const { phase, fraction, waxing } = getMoonIllumination(new Date(timeMs));
+  const { phase, fraction } = getMoonIllumination(new Date(timeMs));
   const name = PHASE_ENDS.find(([end]) => phase < end)?.[1] ?? 'new';
-  return { phase, lit: fraction, isWaxing: waxing, name };
+  return { phase, lit: fraction, name };
 }

@@ -1,40 +1,51 @@
 import { useId, type ReactNode } from 'react';
-import { Circle, G } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { Circle, G, Svg } from 'react-native-svg';
 import { tokens } from '../theme/theme';
-import { Layer } from './Layer';
-import { Moon } from './Moon';
-import { GLOW_COLORS } from './skyScenes';
+import { useMoon } from '../weather/useMoon';
+import { Billows } from './Billows';
+import { BRIGHT_CLOUD } from './cloudBanks';
+import { FADE_IN } from './fadeIn';
+import { Moon, ORB_RADIUS } from './Moon';
+import type { SkyLook } from './skyGradient';
+import { BRIGHT_CLOUD_COLORS, SKY_SCENES } from './skyScenes';
 import { SoftFill } from './SoftFill';
-import { ORB } from './stage';
 
-const GLOW_RADIUS = { day: 260, night: 130 };
+const HALO_RADIUS = 2 * ORB_RADIUS;
+const VIEW_BOX = [-1, -1, 2, 2].map(share => share * HALO_RADIUS).join(' ');
 
-interface Props {
-  isNight: boolean;
-  moonPhase: number;
-  opacity: number;
-}
-
-/** The sun or the moon, in its glow. The sun is white, since warm colours are kept for danger. */
-export function Orb({ isNight, moonPhase, opacity }: Props): ReactNode {
+/**
+ * The sun or the moon, filling a square parent, with a halo beyond it. It is too bright to lie under
+ * text, so it is laid out among the text and not with the sky. The sun is white: warm colours mean danger.
+ */
+export function Orb({ condition, isNight }: SkyLook): ReactNode {
   const id = useId();
-  const time = isNight ? 'night' : 'day';
+  const moon = useMoon();
   return (
-    <Layer height={ORB.y + GLOW_RADIUS[time]}>
-      <SoftFill id={`${id}glow`} color={GLOW_COLORS[time]} />
-      <SoftFill id={`${id}halo`} color={tokens.sky.art.star} />
-      <SoftFill id={`${id}sun`} color={tokens.color.dark.textOnSky} core={0.74} />
-      <G transform={`translate(${ORB.x} ${ORB.y})`} opacity={opacity}>
-        <Circle r={GLOW_RADIUS[time]} fill={`url(#${id}glow)`} />
-        {isNight ? (
-          <Moon phase={moonPhase} />
-        ) : (
-          <>
-            <Circle r={2 * ORB.radius} fill={`url(#${id}halo)`} fillOpacity={0.6} />
-            <Circle r={ORB.radius} fill={`url(#${id}sun)`} />
-          </>
+    <Animated.View key={`${condition} ${isNight}`} aria-hidden style={[styles.halo, FADE_IN]}>
+      <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
+        <SoftFill id={`${id}halo`} color={tokens.sky.art.star} />
+        <SoftFill id={`${id}sun`} color={tokens.color.dark.textOnSky} core={0.74} />
+        <G opacity={SKY_SCENES[condition].orbOpacity}>
+          <Circle r={HALO_RADIUS} fill={`url(#${id}halo)`} fillOpacity={isNight ? 0.36 * moon.lit : 0.6} />
+          {isNight ? <Moon phase={moon.phase} /> : <Circle r={ORB_RADIUS} fill={`url(#${id}sun)`} />}
+        </G>
+        {condition === 'partlyCloudy' && (
+          <Billows {...BRIGHT_CLOUD} colors={BRIGHT_CLOUD_COLORS[isNight ? 'night' : 'day']} />
         )}
-      </G>
-    </Layer>
+      </Svg>
+    </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  halo: {
+    position: 'absolute',
+    top: '-50%',
+    left: '-50%',
+    width: '200%',
+    height: '200%',
+    pointerEvents: 'none',
+  },
+});

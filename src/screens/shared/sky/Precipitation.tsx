@@ -57,12 +57,12 @@ function drops({ count, length, loopMs }: Curtain, width: number): string {
 export function Precipitation({ fall }: { fall: Fall }): ReactNode {
   const { slantDeg, curtains } = FALLS[fall];
   // The slant pulls the foot of the layer to the left, so it needs that much more on the right.
-  const width = STAGE.width + STAGE.height * Math.tan((slantDeg * Math.PI) / 180);
+  const width = STAGE.width + STAGE.height * Math.sin((slantDeg * Math.PI) / 180);
   return (
     <View
       style={[
         StyleSheet.absoluteFill,
-        { transformOrigin: 'top left', transform: [{ skewX: `${-slantDeg}deg` }] },
+        { transformOrigin: 'top right', transform: [{ rotate: `${slantDeg}deg` }] },
       ]}
     >
       {curtains.map(curtain => (

@@ -5,19 +5,15 @@ import Animated from 'react-native-reanimated';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { tokens } from '../theme/theme';
+import { FADE_IN } from './fadeIn';
 import { IsMovingContext } from './Layer';
 import type { SkyLook } from './skyGradient';
-import { SkyPicture, type SkyProps } from './SkyPicture';
-
-const FADE_IN = {
-  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
-  animationDuration: tokens.motionMs.skyCrossfade,
-};
+import { SkyPicture } from './SkyPicture';
 
 const nameOf = ({ condition, isNight }: SkyLook): string => `sky-${condition}-${isNight ? 'night' : 'day'}`;
 
 /** The living sky. A new one fades in over the last, and nothing moves while it is out of sight. */
-export function Sky({ condition, isNight, moonPhase }: SkyProps): ReactNode {
+export function Sky({ condition, isNight }: SkyLook): ReactNode {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isMotionReduced = useReducedMotion();
@@ -33,7 +29,7 @@ export function Sky({ condition, isNight, moonPhase }: SkyProps): ReactNode {
     <IsMovingContext value={isFocused && isForeground && !isMotionReduced}>
       {(nameOf(settled) === nameOf(wanted) ? [wanted] : [settled, wanted]).map(look => (
         <Animated.View key={nameOf(look)} testID={nameOf(look)} style={[StyleSheet.absoluteFill, FADE_IN]}>
-          <SkyPicture {...look} moonPhase={moonPhase} />
+          <SkyPicture {...look} />
         </Animated.View>
       ))}
     </IsMovingContext>

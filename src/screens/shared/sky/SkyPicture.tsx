@@ -1,33 +1,32 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Clouds } from './Clouds';
+import { Glow } from './Glow';
 import { Gradient } from './Gradient';
 import { Lightning } from './Lightning';
-import { Orb } from './Orb';
 import { Precipitation } from './Precipitation';
+import { ScaledStage } from './ScaledStage';
 import { skyGradient, type SkyLook } from './skyGradient';
-import { SKY_SCENES } from './skyScenes';
+import { GLOW_COLORS, SKY_SCENES } from './skyScenes';
 import { Stars } from './Stars';
 
-export interface SkyProps extends SkyLook {
-  /** 0 is new, 0.5 is full. */
-  moonPhase: number;
-}
-
-/** One sky, filling its parent. It holds still unless it is inside `Sky`. */
-export const SkyPicture = memo(function SkyPicture({ condition, isNight, moonPhase }: SkyProps): ReactNode {
+/** One sky without its sun or moon, filling its parent. It holds still unless it is inside `Sky`. */
+export const SkyPicture = memo(function SkyPicture({ condition, isNight }: SkyLook): ReactNode {
   const { orbOpacity, clouds, falls, hasLightning } = SKY_SCENES[condition];
-  const cloudColors = clouds?.[isNight ? 'night' : 'day'];
+  const time = isNight ? 'night' : 'day';
+  const isOpen = orbOpacity === 1;
   return (
     <View aria-hidden style={styles.picture}>
       <Gradient colors={skyGradient({ condition, isNight })} />
-      {isNight && orbOpacity === 1 && <Stars />}
-      {orbOpacity > 0 && <Orb isNight={isNight} moonPhase={moonPhase} opacity={orbOpacity} />}
-      {clouds && cloudColors && <Clouds shape={clouds.shape} colors={cloudColors} isNight={isNight} />}
-      {hasLightning && cloudColors && <Lightning glowColor={cloudColors[0]} />}
-      {falls?.map(fall => (
-        <Precipitation key={fall} fall={fall} />
-      ))}
+      <ScaledStage>
+        {isOpen && <Glow color={GLOW_COLORS[time]} />}
+        {isOpen && isNight && <Stars />}
+        {clouds && <Clouds shape={clouds.shape} colors={clouds[time]} />}
+        {clouds && hasLightning && <Lightning glowColor={clouds[time][0]} />}
+        {falls?.map(fall => (
+          <Precipitation key={fall} fall={fall} />
+        ))}
+      </ScaledStage>
     </View>
   );
 });

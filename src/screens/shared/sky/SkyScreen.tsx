@@ -4,17 +4,28 @@ import { StatusBar } from 'react-native';
 import { deferred } from '../components/deferred';
 import { Screen } from '../components/Screen';
 import { ThemeProvider } from '../theme/ThemeProvider';
-import type { SkyProps } from './SkyPicture';
+import type { SkyLook } from './skyGradient';
+import { UNKNOWN_SKY } from './skyScenes';
 
 // The words come first: the artwork and its animation library fade in behind them.
 const Sky = deferred(async () => (await import('./Sky')).Sky);
+const Gradient = deferred(async () => (await import('./Gradient')).Gradient);
 
-/** A screen over the sky, in the dark palette. With no sky to show, the ground is plain. */
-export function SkyScreen({ sky, children }: PropsWithChildren<{ sky: SkyProps | null }>): ReactNode {
+/** A screen over the sky, in the dark palette. */
+export function SkyScreen({ sky, children }: PropsWithChildren<{ sky: SkyLook | null }>): ReactNode {
   return (
     <ThemeProvider scheme="dark">
       {useIsFocused() && <StatusBar barStyle="light-content" />}
-      <Screen backdrop={sky && <Sky {...sky} />}>{children}</Screen>
+      <Screen
+        backdrop={
+          <>
+            <Gradient colors={UNKNOWN_SKY} />
+            {sky && <Sky {...sky} />}
+          </>
+        }
+      >
+        {children}
+      </Screen>
     </ThemeProvider>
   );
 }

@@ -3,7 +3,7 @@ import { contrast, over } from '../../../../test/contrast';
 import { CONDITIONS } from '../../../utils/weather/weatherSnapshot';
 import tokens from '../theme/tokens.json';
 import { litMoonPath } from './moonShape';
-import { GLOW_COLORS, SKY_SCENES } from './skyScenes';
+import { GLOW_COLORS, SKY_SCENES, UNKNOWN_SKY } from './skyScenes';
 
 const { dark } = tokens.color;
 const inksOnCards = [
@@ -20,6 +20,7 @@ describe.each(['day', 'night'])('by %s', time => {
       ...tokens.sky[condition][time],
       ...(SKY_SCENES[condition].clouds?.[time] ?? []),
       GLOW_COLORS[time],
+      ...UNKNOWN_SKY,
     ];
     const pairs = grounds.flatMap(ground => [
       [dark.textOnSky, ground],

@@ -21,8 +21,8 @@ export const SKY_SCENES: Record<Condition, SkyScene> = {
     clouds: { shape: 'puffs', day: ['#5078AC', '#3B6296'], night: ['#35446B', '#1F2C4E'] },
   },
   cloudy: {
-    orbOpacity: 0.35,
-    clouds: { shape: 'deck', day: ['#68778A', '#3D4A5B'], night: ['#364354', '#10161F'] },
+    orbOpacity: 0,
+    clouds: { shape: 'deck', day: ['#68778A', '#344153'], night: ['#364354', '#10161F'] },
   },
   wind: {
     orbOpacity: 1,
@@ -62,9 +62,12 @@ export const SKY_SCENES: Record<Condition, SkyScene> = {
 };
 
 /** The wide glow around the sun and the moon, which reaches under text. */
-export const GLOW_COLORS = { day: '#3F79B8', night: '#34477C' };
+export const GLOW_COLORS = { day: '#3F79B8', night: '#22335F' };
+
+/** The ground while the weather is unknown: slate, which promises neither a clear sky nor a storm. */
+export const UNKNOWN_SKY = ['#2B4059', '#1E2E42', '#141E2B'];
 
 export const BRIGHT_CLOUD_COLORS: Record<'day' | 'night', CloudColors> = {
-  day: ['#EDF3FA', '#B4C8E2'],
+  day: ['#E2ECF8', '#A9C0DF'],
   night: ['#6C7CA3', '#43527A'],
 };

@@ -8,6 +8,7 @@ import { ThemeProvider } from '../shared/theme/ThemeProvider';
 import { CrashMessage } from './CrashMessage';
 import { RootNavigator } from './RootNavigator';
 import { StorageProblemBar } from './StorageProblemBar';
+import { UnderOverlays } from './UnderOverlays';
 import { useFollowDevice } from './useFollowDevice';
 
 /** What surrounds every screen: the theme, the status bar and the last line of defence. */
@@ -21,7 +22,9 @@ export function Shell(): ReactNode {
       <PaperProvider theme={PAPER_THEMES[scheme]}>
         <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
         <ErrorBoundary fallback={retry => <CrashMessage onRetry={retry} />}>
-          <RootNavigator />
+          <UnderOverlays>
+            <RootNavigator />
+          </UnderOverlays>
         </ErrorBoundary>
         <StorageProblemBar />
       </PaperProvider>

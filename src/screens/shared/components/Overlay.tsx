@@ -1,8 +1,11 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { useContext, useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { Fill } from './Fill';
+
+/** Counts an overlay in or out, so that what lies under one can be hidden from a screen reader. */
+export const CountOverlayContext = createContext<(change: 1 | -1) => void>(() => undefined);
 
 export interface OverlayProps {
   title: string;
@@ -13,6 +16,12 @@ export interface OverlayProps {
 export function Overlay({ title, onClose, children }: PropsWithChildren<OverlayProps>): ReactNode {
   const navigation = useContext(NavigationContext);
   const isFocused = useIsFocused();
+  const countOverlay = useContext(CountOverlayContext);
+
+  useEffect(() => {
+    countOverlay(1);
+    return () => countOverlay(-1);
+  }, [countOverlay]);
 
   useEffect(() => {
     // A link can open another screen underneath.

@@ -41,7 +41,7 @@ export function createDevServices(scenario: Scenario): Services {
   return {
     ...(scenario === 'live'
       ? {
-          http: createFetchHttp({ cache: 'no-store' }),
+          http: createFetchHttp({ cache: 'no-cache' }),
           tiles: ONLINE_TILES,
           modelChains: BROWSER_MODEL_CHAINS,
         }

@@ -1,32 +1,26 @@
 @font-face {
   font-family: Inter-ExtraLight;
   src: url('/fonts/Inter-ExtraLight.ttf');
-  font-display: swap;
 }
 @font-face {
   font-family: Inter-Light;
   src: url('/fonts/Inter-Light.ttf');
-  font-display: swap;
 }
 @font-face {
   font-family: Inter-Regular;
   src: url('/fonts/Inter-Regular.ttf');
-  font-display: swap;
 }
 @font-face {
   font-family: Inter-Medium;
   src: url('/fonts/Inter-Medium.ttf');
-  font-display: swap;
 }
 @font-face {
   font-family: Inter-SemiBold;
   src: url('/fonts/Inter-SemiBold.ttf');
-  font-display: swap;
 }
 @font-face {
   font-family: Inter-Bold;
   src: url('/fonts/Inter-Bold.ttf');
-  font-display: swap;
 }
 @font-face {
   font-family: MaterialDesignIcons;

@@ -51,7 +51,7 @@ export function GlancePreview({ services }: { services: Services }): ReactNode {
       <p>
         <b>{scenario === 'live' ? 'Live data' : `Demo data: ${scenario}`}.</b> The card and the answers are
         the real ones. The views are browser likenesses of the native ones.{' '}
-        <a href="/home">Back to the app</a>
+        <a href="/search">Choose a place</a> or go <a href="/home">back to the app</a>.
       </p>
       <div className="controls">
         <label>

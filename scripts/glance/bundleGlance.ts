@@ -1,4 +1,5 @@
 import { buildSync } from 'esbuild';
+import { toAscii } from '../map/toAscii';
 
 export interface GlanceBundle {
   /** Defines the global `Glance`, with the exports of `src/glance.ts`. */
@@ -15,8 +16,13 @@ export function bundleGlance(): GlanceBundle {
     format: 'iife',
     globalName: 'Glance',
     target: 'safari17',
+    // Otherwise valibot's unused emoji pattern is kept, and compiled at every run.
+    supported: { 'regexp-unicode-property-escapes': true },
     metafile: true,
     write: false,
   });
-  return { code: outputFiles.map(file => file.text).join(''), modules: Object.keys(metafile.inputs) };
+  return {
+    code: toAscii(outputFiles.map(file => file.text).join('')),
+    modules: Object.keys(metafile.inputs),
+  };
 }

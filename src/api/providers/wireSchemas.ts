@@ -1,20 +1,21 @@
 import * as v from 'valibot';
 import type { Polygon, Position } from '../../utils/geo/point';
 
-const degrees = (limit: number): v.GenericSchema<number> =>
-  v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit));
+const isDegrees = (value: unknown, limit: number): boolean =>
+  typeof value === 'number' && Math.abs(value) <= limit;
 
-const position = v.tuple([degrees(360), degrees(90)]);
+const isPosition = (value: unknown): boolean =>
+  Array.isArray(value) && isDegrees(value[0], 360) && isDegrees(value[1], 90);
+
+/** Checked in place: a schema for each vertex of an outlook would cost a widget megabytes. */
+const positions = v.custom<Position[]>(ring => Array.isArray(ring) && ring.every(isPosition));
 
 /** Agencies do not always repeat the first vertex at the end. */
 function closeRing(ring: Position[]): Position[] {
   return String(ring[0]) === String(ring.at(-1)) ? ring : [...ring, ...ring.slice(0, 1)];
 }
 
-const polygon = v.pipe(
-  v.array(v.pipe(v.array(position), v.minLength(3), v.transform(closeRing))),
-  v.minLength(1),
-);
+const polygon = v.pipe(v.array(v.pipe(positions, v.minLength(3), v.transform(closeRing))), v.minLength(1));
 
 /** A GeoJSON Polygon or MultiPolygon, as a list of polygons. */
 export const areaSchema: v.GenericSchema<unknown, Polygon[]> = v.pipe(

@@ -7,7 +7,7 @@ import {
   type NearbyWarning,
   type TornadoThreat,
 } from '../alerts/alertSummary';
-import { threatTitle } from '../alerts/alertWording';
+import { gravestName } from '../alerts/alertWording';
 import { dayAndTime } from '../i18n/dayAndTime';
 import { gapDistance } from '../i18n/gapDistance';
 import { fetchedOf } from '../time/reading';
@@ -21,17 +21,16 @@ function endOf({ expiresMs }: Alert, { place, nowMs, wording }: Asking): string 
 
 function alertSentence(alert: Alert, asking: Asking): string {
   const { place, wording } = asking;
-  const isWarning = isTornadoWarning(alert);
-  const event = isWarning ? threatTitle(wording, { kind: 'warning', alert }) : alert.event;
+  const event = gravestName(wording, alert);
   return joinSentences(
     wording.t('glance:alerts.here', { event, place: place.name, end: endOf(alert, asking) }),
-    isWarning && wording.t('glance:alerts.takeCover'),
+    isTornadoWarning(alert) && wording.t('glance:alerts.takeCover'),
   );
 }
 
 function nearbySentence({ alert, distanceKm }: NearbyWarning, asking: Asking): string {
   const { place, wording } = asking;
-  const facts = { place: place.name, end: endOf(alert, asking) };
+  const facts = { event: gravestName(wording, alert), place: place.name, end: endOf(alert, asking) };
   return distanceKm === null
     ? wording.t('glance:alerts.nearbyUnplaced', facts)
     : wording.t('glance:alerts.nearby', { ...facts, distance: gapDistance(wording, distanceKm).spoken });

@@ -75,6 +75,21 @@ describe('active alerts', () => {
     expect((await ask('card')).frames[0].alert).toMatch(/^Tornado Warning \d+ mi away$/);
   });
 
+  test('a Tornado Emergency is called that, here and nearby', async () => {
+    const { ask, http } = await createTestGlance({ place: moore, scenario: 'severe' });
+    http.on('alerts/active', async url => {
+      const reply = JSON.parse((await http.fallback.getText({ url })).body);
+      for (const { properties } of reply.features) {
+        if (properties.event === 'Tornado Warning')
+          properties.parameters.tornadoDamageThreat = ['CATASTROPHIC'];
+      }
+      return { status: 200, body: JSON.stringify(reply) };
+    });
+    expect((await ask('alerts')).sentence).toMatch(
+      /^Tornado Emergency for Moore.* Tornado Emergency \d+ miles/,
+    );
+  });
+
   test('an all-clear says so when nearby warnings could not be checked', async () => {
     const { ask, http } = await createTestGlance({ place: moore });
     http.on(NEARBY_WARNINGS, { failure: 'timeout' });
@@ -114,11 +129,11 @@ describe('tornado outlook', () => {
     );
   });
 
-  test('an outlook from before the connection was lost is given with its time', async () => {
+  test('an outlook whose successor cannot be fetched is given with its time', async () => {
     const { ask, http, clock } = await createTestGlance({ place: moore });
     await ask('outlook');
     http.isOffline = true;
-    clock.advance(3 * HOUR_MS);
+    clock.advance(5 * HOUR_MS);
     expect((await ask('outlook')).sentence).toContain('That is from 07:00 CDT');
   });
 });

@@ -27,6 +27,11 @@ test('a tornado of the 1950s has its zone by name', () => {
   expect(zoneAbbreviation(Date.parse('1953-06-09T21:08Z'), 'America/New_York')).toBe('EDT');
 });
 
+test('Newfoundland’s time has its name, and Yukon’s its offset', () => {
+  const zones = ['America/St_Johns', 'America/Whitehorse'];
+  expect(zones.map(zone => zoneAbbreviation(Date.UTC(2025, 6), zone))).toEqual(['NDT', 'UTC−7']);
+});
+
 test.each(['America/Chicago', 'America/St_Johns', 'America/Phoenix', 'America/Edmonton'])(
   'the spans of %s cover the year ahead, and change when its clocks do',
   zone => {

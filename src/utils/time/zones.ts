@@ -23,6 +23,9 @@ export interface ZoneRule {
   abbreviation: string;
 }
 
+/** In U.S. English, `Intl` has no name for Newfoundland's time. */
+const MISSING_NAMES: Partial<Record<string, string>> = { 'GMT-3:30': 'NST', 'GMT-2:30': 'NDT' };
+
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 /** Prints "5/20/2013, 14:56:00 CDT". Making a formatter is slow, so each is kept. */
@@ -54,9 +57,10 @@ export function zoneRuleAt(timeMs: number, timeZone: string): ZoneRule {
   const [month = 1, day, year = 0, hour = 0, minute, second] = text.split(/\D+/).map(Number);
   // Some engines print midnight as hour 24.
   const wallMs = Date.UTC(year, month - 1, day, hour % 24, minute, second);
+  const name = text.slice(text.lastIndexOf(' ') + 1);
   return {
     offsetMs: wallMs - Math.floor(timeMs / SECOND_MS) * SECOND_MS,
-    abbreviation: text.slice(text.lastIndexOf(' ') + 1),
+    abbreviation: MISSING_NAMES[name] ?? name.replace('GMT-', 'UTC−'),
   };
 }
 

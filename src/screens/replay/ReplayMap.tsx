@@ -6,14 +6,18 @@ import type { TornadoRecord } from '../../utils/tornadoes/tornado';
 import { Chip } from '../shared/components/Chip';
 import { useReducedMotion } from '../shared/hooks/useReducedMotion';
 import { useWording } from '../shared/hooks/useWording';
+import type { MapButton } from '../shared/map/MapControls';
 import { MapView } from '../shared/map/MapView';
 import type { MapPress, MapScene } from '../shared/map/protocol';
-import { radius, readableColumn, spacing, useTheme } from '../shared/theme/theme';
+import { radius, readableColumn, size, spacing, useTheme } from '../shared/theme/theme';
 import { ThemeProvider } from '../shared/theme/ThemeProvider';
 import { Captions } from './Captions';
 import type { Player } from './player/usePlayer';
 import { useLinkedPlace } from './useLinkedPlace';
 import { useRadarToggle } from './useRadarToggle';
+
+/** The clear height that the radar chip and both map buttons need. A small phone can have less. */
+const ROOM_FOR_CONTROLS = 3 * (size.touchTarget + spacing.md);
 
 interface Props {
   player: Player;
@@ -39,16 +43,19 @@ export function ReplayMap({
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const isFocused = useIsFocused();
+  const [height, setHeight] = useState(0);
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
   const isFlat = !scene.replay?.flyover;
   const radar = useRadarToggle(isFlat ? leadEvent : null, player);
   const linkedPlace = useLinkedPlace();
+  const buttons: MapButton[] =
+    height - top - bottom < ROOM_FOR_CONTROLS ? ['recentre'] : ['style', 'recentre'];
 
   return (
     <ThemeProvider scheme={isFlat ? scheme : 'dark'}>
       {!isFlat && isFocused && <StatusBar barStyle="light-content" />}
-      <View style={styles.underPanel}>
+      <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.underPanel}>
         <MapView
           {...scene}
           {...radar.mapProps}
@@ -56,7 +63,7 @@ export function ReplayMap({
           playback={player.playback}
           label={t('replay:map')}
           covered={{ top, bottom }}
-          buttons={isFlat ? ['style', 'recentre'] : []}
+          buttons={isFlat ? buttons : []}
           onReady={isMotionReduced ? player.pause : player.release}
           onPress={onPress}
           style={StyleSheet.absoluteFill}

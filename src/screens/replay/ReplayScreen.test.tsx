@@ -39,7 +39,9 @@ test('a screen reader can move the timeline and open a warning, which pauses the
   expect(readout()).toBe('2:57 pm CDT, 1 of 39 min');
 
   fireEvent.press(screen.getByRole('button', { name: 'Warnings' }));
-  fireEvent.press((await screen.findAllByTestId('warning-row', {}, SLOW))[0]);
+  const [first] = await screen.findAllByTestId('warning-row', {}, SLOW);
+  expect(screen.getByText('In force at 2:57 pm')).toBeTruthy();
+  fireEvent.press(first);
   await screen.findByText('Open in archive', {}, SLOW);
 
   expect(screen.getByLabelText('Play', { includeHiddenElements: true })).toBeTruthy();

@@ -83,7 +83,7 @@ export function TornadoReplay({ event, linkedFraction, mode, onModeChange }: Pro
             timeZone={timeZone}
             onOpen={openWarning}
           />
-          <WarningsButton reading={reading} timeMs={timeMs} timeZone={timeZone} onOpen={openWarning} />
+          <WarningsButton reading={reading} player={player} timeZone={timeZone} onOpen={openWarning} />
         </Row>
       </ReplayMap>
       <PlayerPanel

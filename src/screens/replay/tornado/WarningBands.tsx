@@ -8,7 +8,7 @@ export function WarningBands({ bands }: { bands: WarningBand[] }): ReactNode {
   return (
     <View style={styles.bands}>
       {bands.map(({ level, stretches }) => (
-        <View key={level} style={styles.band}>
+        <View key={level} testID="warning-band" style={styles.band}>
           {stretches.map(({ from, to }) => (
             <View
               key={from}

@@ -66,11 +66,7 @@ export function WarningBanner({ reading, warning, timeZone, onOpen }: Props): Re
   const level = warningLevel(warning);
   const { badge, onBadge } = WARNING_LOOKS[level];
   return (
-    <Touchable
-      testID="archived-warning"
-      onPress={() => onOpen(warning.id)}
-      style={[styles.banner, { backgroundColor: badge }]}
-    >
+    <Touchable onPress={() => onOpen(warning.id)} style={[styles.banner, { backgroundColor: badge }]}>
       <Icon name="history" color={onBadge} size={20} />
       <Fill>
         <CompactText variant="bodyStrong" color={onBadge} numberOfLines={1}>

@@ -4,7 +4,6 @@ import type { HistoricWarning } from '../../../utils/replay/historicWarning';
 import { warningLevel } from '../../../utils/replay/warnings/warningLevel';
 import { Fill } from '../../shared/components/Fill';
 import { Icon } from '../../shared/components/Icon';
-import { Tag } from '../../shared/components/Tag';
 import { Text } from '../../shared/components/Text';
 import { Touchable } from '../../shared/components/Touchable';
 import { useWording } from '../../shared/hooks/useWording';
@@ -13,13 +12,11 @@ import { WARNING_LOOKS } from '../../shared/warnings/warningLooks';
 
 interface Props {
   warning: HistoricWarning;
-  /** In force at the replay's present moment. */
-  isCurrent: boolean;
   timeZone: string;
   onPress: () => void;
 }
 
-export function WarningRow({ warning, isCurrent, timeZone, onPress }: Props): ReactNode {
+export function WarningRow({ warning, timeZone, onPress }: Props): ReactNode {
   const { t, format } = useWording();
   const { issuedMs, expiresMs, office, number } = warning;
   const level = warningLevel(warning);
@@ -38,7 +35,6 @@ export function WarningRow({ warning, isCurrent, timeZone, onPress }: Props): Re
           {t('warnings:detail.office', { office, number })}
         </Text>
       </Fill>
-      {isCurrent && <Tag label={t('replay:warnings.inForce')} />}
       <Icon name="chevron-right" size={20} />
     </Touchable>
   );

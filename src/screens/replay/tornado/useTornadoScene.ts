@@ -11,6 +11,8 @@ import { tokens } from '../../shared/theme/theme';
 import { warningArea } from '../../shared/warnings/warningLooks';
 
 const TRAIL_WIDTH = 4.5;
+/** The flyover is usually inside a warning or two, whose full tints would stain all the ground in sight. */
+const FLYOVER_TINT = { fillOpacity: 0.04 };
 
 export function useTornadoScene(
   event: TornadoEvent,
@@ -28,6 +30,7 @@ export function useTornadoScene(
         tornadoes: [{ ...passage, id: event.id, color, trailWidth: TRAIL_WIDTH }],
         warnings: [...warnings].sort(weakestFirst).map(warning => ({
           ...warningArea(warning, t),
+          ...(isFlyover && FLYOVER_TINT),
           issuedMs: warning.issuedMs,
           expiresMs: warning.expiresMs,
         })),

@@ -32,7 +32,8 @@ export const replay = {
     noneOver: 'No archived warning here at this time',
     noneFound: 'The archive has no warning polygon along this path.',
     period: '{{from}} – {{to}}',
-    inForce: 'On the map',
+    inForce: 'In force at {{time}}',
+    others: 'At other times',
   },
   radar: {
     toggle: 'Radar',

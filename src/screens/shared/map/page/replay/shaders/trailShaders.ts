@@ -1,7 +1,5 @@
 const HEADER = /* glsl */ `#version 300 es
 precision highp float;
-/** How many times wider than the line its glow is. */
-const float GLOW = 2.8;
 `;
 
 /** `from` and `to` are a Mercator position and the time it was reached. `pen` is a colour and a half width in pixels. */
@@ -19,7 +17,7 @@ void main() {
   vec2 leg = to.xy - from.xy;
   vec2 along = leg == vec2(0.0) ? vec2(1.0, 0.0) : normalize(leg * worldPx);
   float progress = now >= to.z ? 1.0 : max(now - from.z, 0.0) / max(to.z - from.z, 1.0);
-  float marginPx = now < from.z ? 0.0 : pen.w * GLOW + 1.0;
+  float marginPx = now < from.z ? 0.0 : pen.w + 1.0;
   ink = pen;
   lengthPx = length(leg * worldPx) * progress;
   offsetPx = vec2(gl_VertexID < 2 ? -marginPx : lengthPx + marginPx, gl_VertexID % 2 == 0 ? -marginPx : marginPx);
@@ -36,11 +34,7 @@ out vec4 pixel;
 void main() {
   float beyondPx = offsetPx.x - clamp(offsetPx.x, 0.0, lengthPx);
   float awayPx = length(vec2(beyondPx, offsetPx.y));
-  float blurPx = fwidth(offsetPx.y);
-  float line = clamp((ink.w - awayPx) / blurPx + 0.5, 0.0, 1.0);
-  // The glow has square ends, so that it does not double where two legs meet.
-  float glow = beyondPx == 0.0 ? 0.16 * clamp((ink.w * GLOW - awayPx) / blurPx, 0.0, 1.0) : 0.0;
-  pixel = vec4(ink.rgb, 1.0) * max(line, glow);
+  pixel = vec4(ink.rgb, 1.0) * clamp((ink.w - awayPx) / fwidth(offsetPx.y) + 0.5, 0.0, 1.0);
 }`;
 
 export const TRAIL_SHADERS = [VERTEX, FRAGMENT];

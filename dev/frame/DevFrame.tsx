@@ -13,7 +13,8 @@ export function DevFrame({ scenario, children }: PropsWithChildren<{ scenario: S
       <main className="phone">
         <SafeAreaInsetsContext value={INSETS}>{children}</SafeAreaInsetsContext>
         <button className="scenario-label" popoverTarget={DEV_PANEL_ID}>
-          {scenario === 'live' ? 'Live data' : 'Demo data'}
+          <span>{scenario === 'live' ? 'Live data' : 'Demo data'}</span>
+          {scenario !== 'live' && <span className="tag-caveat"> · recorded warning tags are incomplete</span>}
         </button>
       </main>
       <DevPanel scenario={scenario} />

@@ -34,6 +34,7 @@ body {
   top: 2px;
   left: 50%;
   translate: -50%;
+  width: max-content;
   height: 24px;
   padding: 0 12px;
   border: 0;
@@ -44,6 +45,10 @@ body {
     11px Inter-SemiBold,
     sans-serif;
   cursor: pointer;
+}
+/* The caveat about tags shows only beside past warnings. */
+.phone:not(:has([data-testid='warning-band'], [data-testid='warning-summary'])) .tag-caveat {
+  display: none;
 }
 #dev-panel {
   box-sizing: border-box;

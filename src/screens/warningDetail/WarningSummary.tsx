@@ -31,7 +31,7 @@ export function WarningSummary({ warning, warnings, timeZone }: Props): ReactNod
     other => other.kind === kind && other.office === office && other.number === number,
   );
   return (
-    <Card testID="archived-warning" style={styles.card}>
+    <Card testID="warning-summary" style={styles.card}>
       <Row gap="md" style={[styles.part, { backgroundColor: badge }]}>
         <Icon name="history" color={onBadge} />
         <Fill>

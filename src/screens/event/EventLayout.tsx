@@ -1,6 +1,7 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Divider } from '../shared/components/Divider';
 import { ExpandingSheet } from '../shared/components/ExpandingSheet';
 import { Fill } from '../shared/components/Fill';
 import { size, spacing } from '../shared/theme/theme';
@@ -11,10 +12,11 @@ const MAP_HEIGHT = { share: 0.39, min: 280, maxShare: 0.5 };
 interface Props {
   map: ReactNode;
   heading: ReactNode;
+  footer: ReactNode;
 }
 
-/** A map above a sheet that can be pulled up to just below the map's buttons. */
-export function EventLayout({ map, heading, children }: PropsWithChildren<Props>): ReactNode {
+/** A map above a sheet that rises to just below the map's buttons when it is pulled or scrolled. */
+export function EventLayout({ map, heading, footer, children }: PropsWithChildren<Props>): ReactNode {
   const buttonsHeight = useSafeAreaInsets().top + size.touchTarget + spacing.lg;
   // The window is only a first guess, so that the record need not wait for a layout.
   const [height, setHeight] = useState(useWindowDimensions().height);
@@ -32,8 +34,20 @@ export function EventLayout({ map, heading, children }: PropsWithChildren<Props>
         onChange={setIsExpanded}
         header={heading}
       >
-        {children}
+        <ScrollView
+          tabIndex={0}
+          contentContainerStyle={styles.details}
+          onScrollEndDrag={({ nativeEvent }) => setIsExpanded(nativeEvent.contentOffset.y > 0)}
+        >
+          {children}
+        </ScrollView>
+        <Divider />
+        {footer}
       </ExpandingSheet>
     </Fill>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+});

@@ -31,6 +31,16 @@ test('shows a tornado’s record, its lead time and the place in the link, and s
   });
 });
 
+test('scrolling the details raises the sheet, and pulling down at their top lowers it', async () => {
+  await renderApp({ path: GREENSBURG });
+  const row = await screen.findByText('Warning polygons are not on record', {}, SLOW);
+  const dragTo = y => fireEvent(row, 'scrollEndDrag', { nativeEvent: { contentOffset: { y } } });
+  dragTo(40);
+  expect(await screen.findByLabelText('Collapse')).toBeOnTheScreen();
+  dragTo(0);
+  expect(await screen.findByLabelText('Expand')).toBeOnTheScreen();
+});
+
 test('gives no lead time from before polygons were on record, and a plain message for an unknown id', async () => {
   const { openLink } = await renderApp({ path: GREENSBURG });
   expect(await screen.findByText('Warning polygons are not on record', {}, SLOW)).toBeOnTheScreen();

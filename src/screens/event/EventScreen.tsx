@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import type { StackProps } from '../navigation/routes';
-import { Divider } from '../shared/components/Divider';
 import { Loading } from '../shared/components/Loading';
 import { Notice } from '../shared/components/Notice';
 import { usePlaceAt } from '../shared/hooks/usePlaceAt';
 import { useWording } from '../shared/hooks/useWording';
-import { spacing } from '../shared/theme/theme';
 import { TornadoNotFound } from '../shared/warnings/TornadoNotFound';
 import { useTornado } from '../shared/warnings/useTornado';
 import { EventHeading } from './EventHeading';
@@ -27,23 +24,19 @@ export function EventScreen({ route }: StackProps<'Event'>): ReactNode {
   if (event === null) return <TornadoNotFound />;
 
   return (
-    <EventLayout map={<EventMap event={event} place={place} />} heading={<EventHeading event={event} />}>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.details}>
-        {place && <LinkedPlaceNote event={event} place={place} />}
-        {status === 'outside' && (
-          <Notice icon="map-marker-off-outline" detail={t('common:link.outsideCoverage')} />
-        )}
-        <StatGrid event={event} />
-        <RecordRows event={event} />
-        <OfficialAccount eventId={event.id} />
-        <WarningSections event={event} />
-      </ScrollView>
-      <Divider />
-      <ReplayButtons link={route.params} />
+    <EventLayout
+      map={<EventMap event={event} place={place} />}
+      heading={<EventHeading event={event} />}
+      footer={<ReplayButtons link={route.params} />}
+    >
+      {place && <LinkedPlaceNote event={event} place={place} />}
+      {status === 'outside' && (
+        <Notice icon="map-marker-off-outline" detail={t('common:link.outsideCoverage')} />
+      )}
+      <StatGrid event={event} />
+      <RecordRows event={event} />
+      <OfficialAccount eventId={event.id} />
+      <WarningSections event={event} />
     </EventLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  details: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-});

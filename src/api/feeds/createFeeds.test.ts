@@ -80,7 +80,7 @@ test('drops the oldest entries beyond 3 MB, and nothing that is not cache', asyn
   expect(await cache.prune()).toBeLessThan(3_000_000);
   expect(await storage.keys()).toEqual(['places', ...[3, 4, 5, 6, 7, 8, 9].map(town => `cache/sky/${town}`)]);
 
-  await cache.clear();
+  await cache.clear('sky/');
   expect(await storage.keys()).toEqual(['places']);
 });
 

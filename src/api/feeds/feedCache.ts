@@ -26,7 +26,8 @@ export interface FeedCache {
   set(key: string, fetched: Fetched<unknown>): Promise<void>;
   /** Drops the oldest entries beyond the limits of size and number, and returns the size of the rest. */
   prune(): Promise<number>;
-  clear(): Promise<void>;
+  /** Empties the storage. Keys that start with `keptPrefix` stay in memory. */
+  clear(keptPrefix: string): Promise<void>;
 }
 
 function decode(text: string | null): Fetched<unknown> | null {
@@ -77,8 +78,8 @@ export function createFeedCache(storage: Storage): FeedCache {
       }
     },
     prune,
-    async clear() {
-      memory.clear();
+    async clear(keptPrefix) {
+      for (const key of [...memory.keys()]) if (!key.startsWith(keptPrefix)) memory.delete(key);
       await Promise.all((await storedKeys()).map(key => storage.remove(key)));
     },
   };

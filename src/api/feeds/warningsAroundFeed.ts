@@ -6,7 +6,7 @@ import type { Point } from '../../utils/geo/point';
 import type { Country, Locality } from '../../utils/places/place';
 import { fetchEcccAlertsAround } from '../providers/eccc/ecccAlerts';
 import { fetchNwsAlertsNamed } from '../providers/nws/nwsAlerts';
-import { ALERT_SCHEDULE } from './alertsFeed';
+import { ALERT_KEY_PREFIX, ALERT_SCHEDULE } from './alertsFeed';
 import type { Feed } from './feed';
 
 const SCOPES = {
@@ -30,7 +30,7 @@ export function warningSearches(scope: WarningScope, place: Locality): WarningSe
 
 export const warningsAroundFeed: Feed<WarningSearch, AlertList> = {
   ...ALERT_SCHEDULE,
-  key: ({ scope, agency, point }) => `warnings/${scope}/${agency}/${point.lat},${point.lon}`,
+  key: ({ scope, agency, point }) => `${ALERT_KEY_PREFIX}${scope}/${agency}/${point.lat},${point.lon}`,
   async load({ scope, agency, point }, { transport }) {
     const { events, radiusKm } = SCOPES[scope];
     const { messages, unreadableCount } = await (agency === 'US'

@@ -6,10 +6,10 @@ import { MINUTE_MS } from '../../utils/time/durations';
 import { fetchedOf } from '../../utils/time/reading';
 import { isNightAt } from '../../utils/weather/sunAndMoon';
 import type { HourForecast, WeatherSnapshot } from '../../utils/weather/weatherSnapshot';
-import { Button } from '../shared/components/Button';
 import { Card } from '../shared/components/Card';
 import { Icon } from '../shared/components/Icon';
 import { Notice } from '../shared/components/Notice';
+import { RetryButton } from '../shared/components/RetryButton';
 import { Row } from '../shared/components/Row';
 import { Text } from '../shared/components/Text';
 import { useNow } from '../shared/hooks/useClockSelector';
@@ -61,12 +61,7 @@ export function HourlyCard({
     return (
       isFresh && (
         <Notice icon="alert-circle-outline" look="sky" title={t('home:noHours')}>
-          <Button
-            look="text"
-            label={t('common:retry')}
-            isBusy={reading.isChecking}
-            onPress={() => void reading.refresh()}
-          />
+          <RetryButton reading={reading} />
         </Notice>
       )
     );

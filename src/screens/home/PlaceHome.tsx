@@ -37,8 +37,10 @@ export function PlaceHome({ place }: { place: Place }): ReactNode {
   return (
     <SkyScreen sky={sky}>
       <ScrollColumn onRefresh={() => Promise.all(refreshable.map(({ refresh }) => refresh()))}>
-        <Row spread style={styles.header}>
-          <PlaceButton look="title" />
+        <Row wrap style={styles.header}>
+          <Row style={styles.place}>
+            <PlaceButton look="title" />
+          </Row>
           <AlertCountButton place={place} />
         </Row>
         {alerts.threat && <ThreatBanner threat={alerts.threat} timeZone={place.timeZone} />}
@@ -64,4 +66,8 @@ export function PlaceHome({ place }: { place: Place }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.sm },
+  // With less room than this, as under large text, the alert count drops below the name.
+  place: { flexBasis: 140, flexGrow: 1 },
+});

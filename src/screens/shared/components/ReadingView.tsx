@@ -6,10 +6,10 @@ import { failureOf, fetchedOf } from '../../../utils/time/reading';
 import { useNow } from '../hooks/useClockSelector';
 import type { LiveReading } from '../hooks/useFeed';
 import { useWording } from '../hooks/useWording';
-import { Button } from './Button';
 import type { IconName } from './Icon';
 import { Loading } from './Loading';
 import { Notice, type NoticeLook } from './Notice';
+import { RetryButton } from './RetryButton';
 
 /** Longer than a routine refresh of alerts or weather, which should not make the screen jump. */
 const OVERDUE_MS = 16 * MINUTE_MS;
@@ -59,14 +59,7 @@ export function ReadingView<Value>({
           title={failureTitle}
           detail={joinFacts(t(`common:failure.${failure.kind}`), lastChecked)}
         >
-          {failure.kind !== 'notCovered' && (
-            <Button
-              look="text"
-              label={t('common:retry')}
-              isBusy={reading.isChecking}
-              onPress={() => void reading.refresh()}
-            />
-          )}
+          {failure.kind !== 'notCovered' && <RetryButton reading={reading} />}
         </Notice>
       )}
       {fetched && children?.(fetched.value)}

@@ -12,11 +12,16 @@ const serveTile: Connect.NextHandleFunction = (request, response, next) => {
     response.writeHead(503).end();
     return;
   }
-  const tile = { z: Number(z), x: Number(x), y: Number(y) };
-  drawTile(kind, { ...tile, isSevere: weather === 'severe', time: searchParams.get('time') ?? '' }).then(
-    png => response.writeHead(200, { 'Content-Type': 'image/png' }).end(png),
-    next,
-  );
+  const tile = {
+    z: Number(z),
+    x: Number(x),
+    y: Number(y),
+    isSevere: weather === 'severe',
+    time: searchParams.get('time') ?? '',
+    storms: searchParams.getAll('storm').map(storm => storm.split(',').map(Number)),
+    startMs: Number(searchParams.get('start')),
+  };
+  drawTile(kind, tile).then(png => response.writeHead(200, { 'Content-Type': 'image/png' }).end(png), next);
 };
 
 function mount({ middlewares }: ViteDevServer | PreviewServer): void {

@@ -7,6 +7,9 @@ export interface TileRequest {
   isSevere: boolean;
   /** Of a radar frame, as its service writes it. */
   time: string;
+  /** Where the warned storms were at `startMs`, as longitude and latitude. */
+  storms: number[][];
+  startMs: number;
 }
 
 /** A square of a worldwide lattice, in the pixels of one tile. */
@@ -18,7 +21,7 @@ export interface Cell {
   random: () => number;
 }
 
-function seededRandom(column: number, row: number): () => number {
+export function seededRandom(column: number, row: number): () => number {
   let draws = 0;
   return () => Math.abs(Math.sin(column * 12.9898 + row * 78.233 + ++draws * 37.719) * 43758.5453) % 1;
 }

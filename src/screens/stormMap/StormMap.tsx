@@ -71,7 +71,7 @@ export function StormMap({ place }: { place: Place }): ReactNode {
       />
       <View
         onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
-        style={{ paddingTop: insets.top }}
+        style={[styles.header, { paddingTop: insets.top }]}
       >
         <ScreenHeader title={t('stormMap:title')} subtitle={placeLabel(place)} />
         <View style={styles.banners}>
@@ -100,5 +100,11 @@ export function StormMap({ place }: { place: Place }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banners: { ...readableColumn, gap: spacing.cardGap, paddingHorizontal: spacing.gutter },
+  header: { pointerEvents: 'box-none' },
+  banners: {
+    ...readableColumn,
+    gap: spacing.cardGap,
+    paddingHorizontal: spacing.gutter,
+    pointerEvents: 'box-none',
+  },
 });

@@ -8,6 +8,7 @@ import { useWording } from '../shared/hooks/useWording';
 import { spacing } from '../shared/theme/theme';
 import { LayerButton } from './LayerButton';
 import { RadarBar } from './RadarBar';
+import { RadarLegend } from './RadarLegend';
 import { STORM_LAYERS, type StormLayer } from './stormItem';
 import type { LiveRadar } from './useLiveRadar';
 import type { StormLayers } from './useStormLayers';
@@ -32,7 +33,12 @@ export function StormPanel({ radar, layers, timeZone, onOpen, onHeight }: Props)
           timeZone={timeZone}
           placeholder={<Notice icon="radar" detail={t('stormMap:radar.loading')} />}
         >
-          {({ timesMs }) => <RadarBar radar={radar} timesMs={timesMs} timeZone={timeZone} />}
+          {({ timesMs }) => (
+            <>
+              <RadarBar radar={radar} timesMs={timesMs} timeZone={timeZone} />
+              <RadarLegend />
+            </>
+          )}
         </ReadingView>
         <Row>
           {STORM_LAYERS.map(layer => (

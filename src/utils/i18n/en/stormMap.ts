@@ -16,6 +16,11 @@ export const stormMap = {
     frameFailed: 'This frame did not load',
     delayed: 'Radar is delayed · {{age}} old',
     failed: 'Radar not loaded',
+    legend: {
+      label: 'Radar colors run from blue and green for light rain to red and purple for heavy rain or hail',
+      light: 'Light rain',
+      heavy: 'Heavy or hail',
+    },
   },
   warnings: {
     name: 'Warnings',

@@ -1,6 +1,10 @@
+import tokens from '../../src/screens/shared/theme/tokens.json';
+import { boundsOf } from '../../src/utils/geo/bounds';
+import { decodePath, encodePath } from '../../src/utils/geo/pathCodec';
 import { moore } from '../fixtures/places';
 import { at, expect, test } from './app';
-import { drawnFeatures, drawnValues, mapFrame } from './mapPage';
+import { colorsAt, drawnFeatures, drawnValues, mapFrame, sendToMap } from './mapPage';
+import { serveStreets } from './serveStreets';
 
 const townNames = page => drawnValues(page, 'town-names', 'text');
 
@@ -10,26 +14,90 @@ async function chooseStyle(page, name) {
   await page.getByRole('button', { name: 'Close' }).click();
 }
 
-test('every match is drawn, however short, with the strongest on top', async ({ page }) => {
+test('every match is drawn', async ({ page }) => {
+  await page.addInitScript(() =>
+    addEventListener('message', ({ data }) => (window.sentTracks ??= JSON.parse(data).tracks)),
+  );
   await page.goto('/explorer?radius=all&from=2011-04-27&to=2011-04-27');
   const frame = await mapFrame(page);
-  const total = parseInt(await page.getByTestId('explorer-count').textContent(), 10);
-  // From here most tracks are shorter than a pixel, and all lie on one tile.
-  await frame.evaluate(() => void mapPage.map.jumpTo({ center: [-87, 34], zoom: 1.5 }));
+  const groups = await frame.evaluate(() => window.sentTracks);
+  const touchdowns = groups.flatMap(({ paths }) => paths.map(path => decodePath(path)[0]));
+  await frame.evaluate(
+    bounds => void mapPage.map.fitBounds(bounds, { animate: false }),
+    boundsOf(touchdowns),
+  );
 
-  const drawnLevels = () =>
-    frame.evaluate(() =>
-      mapPage.map
-        .queryRenderedFeatures()
-        .filter(({ source }) => source === 'tracks')
-        .flatMap(({ geometry: { type, coordinates }, properties: { level } }) =>
-          Array(type.startsWith('Multi') ? coordinates.length : 1).fill(level ?? -1),
-        ),
-    );
+  const drawn = await colorsAt(frame, touchdowns);
+  await sendToMap(frame, { tracks: [] });
+  const bare = await colorsAt(frame, touchdowns);
 
-  await expect.poll(drawnLevels).toHaveLength(total);
-  const topmostFirst = await drawnLevels();
-  expect(topmostFirst).toEqual(topmostFirst.toSorted((a, b) => b - a));
+  await expect(page.getByTestId('explorer-count')).toContainText(String(touchdowns.length));
+  expect(touchdowns.filter((_, index) => drawn[index] === bare[index])).toEqual([]);
+});
+
+test('a track far shorter than a pixel shows, and a strong one lies over a weak one', async ({ page }) => {
+  const spot = [-99, 38.5];
+  const paths = [encodePath([spot, [-98.999, 38.5]])];
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.goto('/explorer?radius=all&from=2011-04-27&to=2011-04-27');
+  const frame = await mapFrame(page);
+  const bare = await colorsAt(frame, [spot]);
+
+  await sendToMap(frame, { tracks: [0, 5].map(level => ({ level, paths })) });
+  expect(await colorsAt(frame, [spot])).not.toEqual(bare);
+
+  await frame.evaluate(center => void mapPage.map.jumpTo({ center, zoom: 12 }), spot);
+  expect(await colorsAt(frame, [spot])).toEqual([tokens.rating.EF5.lineOnDark]);
+});
+
+test('the town that a tornado struck is named', async ({ page }) => {
+  await page.goto('/event/us-20130520-1956-3528n9763w');
+
+  await expect.poll(() => townNames(page)).toContain('Moore');
+});
+
+test('a name that would lie under a button is left out', async ({ page }) => {
+  await page.goto(`/storm-map?${at(moore)}&scenario=offline`);
+  const frame = await mapFrame(page);
+  await expect.poll(() => townNames(page)).toContain('Chickasha');
+  const town = (await drawnFeatures(page, 'town-names')).find(
+    ({ properties }) => properties.text === 'Chickasha',
+  );
+  const button = await page.getByRole('button', { name: 'Map style' }).boundingBox();
+  const canvas = await frame.locator('canvas').boundingBox();
+
+  await frame.evaluate(
+    ([position, x, y]) => {
+      const now = mapPage.map.project(position);
+      mapPage.map.panBy([now.x - x, now.y - y], { animate: false });
+    },
+    [
+      town.geometry.coordinates,
+      button.x - canvas.x + button.width / 2,
+      button.y - canvas.y + button.height / 2,
+    ],
+  );
+
+  await expect.poll(() => townNames(page)).not.toContain('Chickasha');
+  expect(await townNames(page)).not.toEqual([]);
+});
+
+test('online, the standard map has the provider’s water, roads and road names', async ({ page }) => {
+  await serveStreets(page, moore);
+  await page.goto(`/storm-map?${at(moore)}&scenario=offline`);
+  const frame = await mapFrame(page);
+  await frame.evaluate(() => void mapPage.map.jumpTo({ zoom: 12 }, { originalEvent: new Event('wheel') }));
+
+  await expect.poll(() => drawnValues(page, 'road-names', 'name')).toEqual(['Test Road']);
+  expect(await drawnFeatures(page, 'highways')).not.toEqual([]);
+  expect(await drawnFeatures(page, 'open-water')).not.toEqual([]);
+  await expect.poll(() => drawnFeatures(page, 'land-fill')).toEqual([]);
+  await expect(page.getByRole('button', { name: /^Map credits: Stand-in streets/ })).toBeVisible();
+  await expect(page.getByTestId('map-needs-connection')).toBeHidden();
+
+  await chooseStyle(page, 'Hybrid');
+  await expect.poll(() => drawnFeatures(page, 'open-water')).toEqual([]);
+  await expect.poll(() => drawnFeatures(page, 'highways')).not.toEqual([]);
 });
 
 test('offline, the bundled map shows counties and towns, and says that it needs a connection', async ({
@@ -94,10 +162,7 @@ test('markup in a label, sent the way Android sends it, is drawn as text', async
   await page.goto(`/storm-map?${at(moore)}&scenario=offline`);
   const frame = await mapFrame(page);
 
-  await frame.evaluate(
-    data => document.dispatchEvent(new MessageEvent('message', { data })),
-    JSON.stringify({ markers: [{ id: 'a', point: moore, look: 'place', label }] }),
-  );
+  await sendToMap(frame, { markers: [{ id: 'a', point: moore, look: 'place', label }] });
 
   await expect.poll(() => drawnValues(page, 'marker-symbols', 'text')).toEqual([label]);
   await expect(frame.locator('img')).toHaveCount(0);

@@ -30,3 +30,27 @@ export async function pressMap(page: Page, { lat, lon }, { holdMs = 0 } = {}) {
   const position = await frame.evaluate(lonLat => ({ ...mapPage.map.project(lonLat) }), [lon, lat]);
   await frame.locator('canvas').first().click({ position, delay: holdMs });
 }
+
+/** The pixels of the next frame at some positions, as #RRGGBB. It also sees the layers that have no features. */
+export function colorsAt(frame: Frame, positions: number[][]): Promise<string[]> {
+  return frame.evaluate(lonLats => {
+    const canvas = mapPage.map.redraw().getCanvas();
+    const copy = new OffscreenCanvas(canvas.width, canvas.height).getContext('2d', {
+      willReadFrequently: true,
+    });
+    copy.drawImage(canvas, 0, 0);
+    return lonLats.map(lonLat => {
+      const { x, y } = mapPage.map.project(lonLat).mult(mapPage.map.getPixelRatio());
+      const channels = [...copy.getImageData(x, y, 1, 1).data.slice(0, 3)];
+      return `#${channels.map(value => value.toString(16).padStart(2, '0')).join('')}`.toUpperCase();
+    });
+  }, positions);
+}
+
+/** Gives the page parts of a scene, on its document as Android does. */
+export async function sendToMap(frame: Frame, parts: object): Promise<void> {
+  await frame.evaluate(
+    data => document.dispatchEvent(new MessageEvent('message', { data })),
+    JSON.stringify(parts),
+  );
+}

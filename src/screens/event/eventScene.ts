@@ -45,6 +45,7 @@ export function eventScene(wording: Wording, event: TornadoEvent, scheme: Scheme
   return {
     frame: isSpeck ? boundsAround(event.start, SURROUNDINGS_KM) : withMargins(boundsOf(shown)),
     footprint,
+    subject: line,
     path: isTraced ? undefined : { line, color: ratingLineColor(ratingLevel(event.rating), scheme) },
     markers: [...peakMarkers(wording, event, scheme), ...endMarkers(wording, event), ...places],
   };

@@ -59,6 +59,7 @@ export function ExplorerMap({ search: latestSearch, placeName, picked, ...rest }
       {...rest}
       label={t('explorer:map')}
       frame={useFrame(search)}
+      isPartial={!search}
       tracks={tracks}
       ring={ring}
       path={path}

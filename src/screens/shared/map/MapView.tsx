@@ -46,7 +46,15 @@ export function MapView({
   const [{ phase, run }, report] = usePageLife();
   const [tileStatus, setTileStatus] = useState<TileStatus>({});
   const [recentreCount, setRecentreCount] = useState(0);
-  const input: PageInput = { ...scene, hasTerrain, look, tiles, recentreCount, covered: { top, bottom } };
+  const input: PageInput = {
+    ...scene,
+    hasTerrain,
+    look,
+    tiles,
+    recentreCount,
+    covered: { top, bottom },
+    buttonCount: buttons.length,
+  };
 
   function receive(message: PageMessage): void {
     switch (message.type) {

@@ -50,12 +50,16 @@ export interface MapRadar extends Omit<TileLayer, 'address'> {
 export interface MapScene {
   /** The map moves to fit these bounds whenever they change. */
   frame?: Bounds;
+  /** More of the scene is on its way. The page starts meanwhile, but does not count as drawn. */
+  isPartial?: boolean;
   tracks?: TrackSet;
   /** A search radius. The map is dimmed outside it. */
   ring?: { centre: Point; radiusKm: number; label: string };
   footprint?: FootprintBand[];
   /** One path drawn above the rest: the picked tornado, or the subject of Event Detail. */
   path?: { line: Position[]; color: string };
+  /** The path of the one tornado that the map is about. The towns on it are named first. */
+  subject?: Position[];
   /** Later ones are drawn on top. */
   areas?: MapArea[];
   markers?: MapMarker[];
@@ -90,6 +94,8 @@ export interface PageInput extends MapScene {
   look: MapLook;
   tiles: MapTiles;
   covered: { top: number; bottom: number };
+  /** How many buttons are stacked in the lower right corner. */
+  buttonCount: number;
   /** Each rise takes the camera back to `frame`. */
   recentreCount: number;
   /** The texts of the larger basemap assets, which follow once the scene is drawn. */

@@ -49,19 +49,23 @@ function featuresOf(
 }
 
 /** Returns a function that shows a set of areas in place of its last one, under the given source name. */
-export function createAreaDrawing(map: MapLibreMap, source: string): (areas: MapArea[]) => void {
+export function createAreaDrawing(map: MapLibreMap, source: string): (areas?: MapArea[]) => void {
   const draw = createDrawing(map);
   const layers = areaLayers(source);
   return areas =>
-    draw({
-      sources: {
-        [source]: geoJson(
-          areas.flatMap(area => featuresOf(map, area)),
-          { promoteId: 'pressId' },
-        ),
-      },
-      layers,
-    });
+    draw(
+      areas
+        ? {
+            sources: {
+              [source]: geoJson(
+                areas.flatMap(area => featuresOf(map, area)),
+                { promoteId: 'pressId' },
+              ),
+            },
+            layers,
+          }
+        : null,
+    );
 }
 
 /** Hides all but some of a source's areas from the very next frame, which drawing them anew would miss. */
@@ -77,5 +81,5 @@ export function showOnlyAreas(map: MapLibreMap, source: string, areas: MapArea[]
 
 export function addAreas({ map, watch }: Stage): void {
   const drawAreas = createAreaDrawing(map, 'areas');
-  watch(['areas'], ({ areas = [] }) => drawAreas(areas));
+  watch(['areas'], ({ areas }) => drawAreas(areas));
 }

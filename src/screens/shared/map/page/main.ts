@@ -14,6 +14,7 @@ import { createMap } from './createMap';
 import { embeddedText } from './embeddedText';
 import { reportFirstDraw } from './firstDraw';
 import { addFootprint } from './footprint';
+import { keepControlsClear } from './keepClear';
 import { addMarkers } from './markers';
 import { addPath } from './path';
 import { reportPresses } from './presses';
@@ -22,7 +23,7 @@ import { addReplay } from './replay/addReplay';
 import { addRing } from './ring';
 import { createStage, type Stage } from './stage';
 import { trackTileStatus } from './tileStatus';
-import { addTracks } from './tracks';
+import { addTracks } from './tracks/addTracks';
 
 /** The camera comes first, so that nothing loads for a view that is about to change. */
 const LAYERS: ((stage: Stage) => void)[] = [
@@ -43,6 +44,7 @@ const LAYERS: ((stage: Stage) => void)[] = [
   addLabels,
   addMarkers,
   addChrome,
+  keepControlsClear,
   reportPresses,
   reportFirstDraw,
 ];
@@ -52,7 +54,8 @@ function changesIn(message: AppMessage): Partial<PageInput> {
 }
 
 function openStage(map: MapLibreMap, input: PageInput): Stage {
-  map.setPixelRatio(input.look.pixelRatio);
+  // Setting it makes a new drawing buffer, even at the same ratio.
+  if (map.getPixelRatio() !== input.look.pixelRatio) map.setPixelRatio(input.look.pixelRatio);
   const stage = createStage(map, input);
   LAYERS.forEach(add => add(stage));
   return stage;

@@ -51,9 +51,13 @@ function markerLayer(look: MapLook): LayerSpecification {
 export function addMarkers({ map, watch }: Stage): void {
   const draw = createDrawing(map);
   watch(['markers', 'look'], ({ markers = [], look }) =>
-    draw({
-      sources: { markers: geoJson(markers.map(marker => markerFeature(map, marker, look))) },
-      layers: { markers: [markerLayer(look)] },
-    }),
+    draw(
+      markers.length === 0
+        ? null
+        : {
+            sources: { markers: geoJson(markers.map(marker => markerFeature(map, marker, look))) },
+            layers: { markers: [markerLayer(look)] },
+          },
+    ),
   );
 }

@@ -60,7 +60,7 @@ function regionNames(look: MapLook): LayerSpecification {
   };
 }
 
-function townNames(map: MapLibreMap, { look, markers = [] }: PageState): LayerSpecification {
+function townNames(map: MapLibreMap, { look, replay, markers = [] }: PageState): LayerSpecification {
   const { label, labelHalo } = paletteOf(look);
   const dot = sprite(map, `town ${look.scheme}`, [6, 6], context => {
     paintDisc(context, 3, labelHalo);
@@ -73,14 +73,15 @@ function townNames(map: MapLibreMap, { look, markers = [] }: PageState): LayerSp
     source: 'labels',
     filter: ['all', IS_SETTLEMENT, ['!', ['in', ['get', 'text'], ['literal', namedByMarkers]]]],
     layout: {
-      'symbol-sort-key': ['get', 'minZoom'],
+      'symbol-sort-key': ['case', ['get', 'isOnPath'], bySize(-3, -2, -1), ['get', 'minZoom']],
       'icon-image': dot,
       'icon-allow-overlap': true,
       'text-field': ['get', 'text'],
       'text-font': FONTS.regular,
       'text-size': ['interpolate', ['linear'], ['zoom'], 7, 11, 10, bySize(14, 13, 11.5)],
       'text-variable-anchor': ['bottom', 'left', 'right', 'top'],
-      'text-radial-offset': 0.55,
+      // On a replay's path, a name stands far enough off for the tornado's marker to pass.
+      'text-radial-offset': ['case', ['all', ['get', 'isOnPath'], replay !== undefined], 1.9, 0.55],
       'text-padding': 3,
     },
     paint: labelPaint(look, 'strong'),

@@ -1,0 +1,44 @@
+const HEADER = /* glsl */ `#version 300 es
+precision highp float;
+uniform float radiusPx, pixelRatio;
+`;
+
+/** `leg` holds the Mercator positions of both ends. Its six vertices become the two triangles of a box around it. */
+const VERTEX = /* glsl */ `${HEADER}
+uniform mat4 matrix;
+uniform vec2 centre;
+uniform float worldPx;
+in vec4 leg;
+out vec2 offsetPx;
+out float lengthPx;
+
+void main() {
+  vec2 legPx = (leg.zw - leg.xy) * worldPx;
+  lengthPx = length(legPx);
+  vec2 along = lengthPx == 0.0 ? vec2(1.0, 0.0) : legPx / lengthPx;
+  int vertex = gl_VertexID % 6;
+  int corner = vertex < 3 ? vertex : vertex - 2;
+  float marginPx = radiusPx + 0.5 / pixelRatio;
+  offsetPx = vec2(corner < 2 ? -marginPx : lengthPx + marginPx, (corner & 1) == 0 ? -marginPx : marginPx);
+  gl_Position = matrix * vec4(leg.xy - centre + mat2(along, -along.y, along.x) * offsetPx / worldPx, 0.0, 1.0);
+}`;
+
+const FRAGMENT = /* glsl */ `${HEADER}
+uniform vec3 color;
+uniform float opacity;
+uniform bool isJoined;
+in vec2 offsetPx;
+in float lengthPx;
+out vec4 pixel;
+
+float inkOfPenAt(float alongPx) {
+  return clamp((radiusPx - distance(offsetPx, vec2(alongPx, 0.0))) * pixelRatio + 0.5, 0.0, 1.0);
+}
+
+void main() {
+  // The leg before has inked the joint, and a second coat would show as a bead.
+  float ink = inkOfPenAt(clamp(offsetPx.x, 0.0, lengthPx)) - (isJoined ? inkOfPenAt(0.0) : 0.0);
+  pixel = vec4(color, 1.0) * opacity * ink;
+}`;
+
+export const TRACK_SHADERS = [VERTEX, FRAGMENT];

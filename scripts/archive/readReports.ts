@@ -21,12 +21,6 @@ export function readReports(files: MirrorFiles, tally: Tally): IdentifiedReport[
   const published = assignIds(read(files.spc, readSpc));
   const recent = assignIds(recentTornadoes(read(files.ncei, readSegments), tally));
   const american = [...enrichFromNcei(published, read(files.narratives, readSegments), tally), ...recent];
-
-  const { events, skipped } = attachSurveys(
-    american.map(report => mendPositions(report, tally)),
-    files.surveys.map(readSourceFile),
-  );
-  for (const [reason, count] of Object.entries(skipped))
-    tally.add(`Survey shapes left out, ${reason}`, count);
-  return [...events, ...canadian];
+  const mended = american.map(report => mendPositions(report, tally));
+  return [...attachSurveys(mended, files.surveys.map(readSourceFile), tally), ...canadian];
 }

@@ -39,17 +39,12 @@ describeShared('the damage surveys', () => {
     const findTornadoes = indexTornadoes(
       readSpc(read('data/spc/1950-2025_actual_tornadoes.csv.gz'), new Tally()),
     );
-    const { lines, outlines } = parseSurveys(SURVEY_LAYERS.map(({ path }) => read(path)));
-    const linesOf = matchLines(lines, findTornadoes);
-    const paths = new Map(
-      [...linesOf].map(([tornado, own]) => [
-        tornado,
-        surveyedTrack(
-          own.map(({ path }) => path),
-          tornado,
-        ).path,
-      ]),
+    const { lines, outlines } = parseSurveys(
+      SURVEY_LAYERS.map(({ path }) => read(path)),
+      new Tally(),
     );
+    const linesOf = matchLines(lines, findTornadoes);
+    const paths = new Map([...linesOf].map(([tornado, own]) => [tornado, surveyedTrack(own, tornado).path]));
     lineOwners = ownersById(linesOf);
     outlineOwners = ownersById(matchOutlines(outlines, findTornadoes, tornado => paths.get(tornado)));
   }, 180_000);
@@ -72,7 +67,7 @@ describeShared('the damage surveys', () => {
     const replies = ['lines-2026-autumn', 'polygons-dallas-2019'].map(name =>
       read(`recorded/dat/responses/${name}.geojson`),
     );
-    const { lines, outlines } = parseSurveys(replies);
+    const { lines, outlines } = parseSurveys(replies, new Tally());
     expect(lines[0]).toMatchObject({ id: 2815575, timeMs: 1792883701000 });
     expect(outlines).toMatchObject([{ id: 874975 }]);
   });

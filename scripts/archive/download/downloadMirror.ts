@@ -11,7 +11,7 @@ async function downloadSurveys(download: Download, cache: DownloadCache): Promis
   for (const { path, address, parameters } of SURVEY_LAYERS.filter(layer => !cache.isFresh(layer.path))) {
     const features = await downloadFeatures(url => download(url).then(String), address, parameters);
     const text = JSON.stringify({ type: 'FeatureCollection', features });
-    cache.save(path, { name: address, text }, file => parseSurveys([file]));
+    cache.save(path, { name: address, text }, (file, tally) => parseSurveys([file], tally));
   }
 }
 

@@ -1,4 +1,5 @@
-import { HOUR_MS, MINUTE_MS } from '../../../src/utils/time/durations';
+import { MINUTE_MS } from '../../../src/utils/time/durations';
+import { indexByStartTime } from '../grouping';
 import type { Segment } from './segment';
 
 /** How far apart two records of one moment in a tornado's life may be. */
@@ -24,24 +25,11 @@ export function gapCost(gapKm: number, gapMs: number): number {
 export function pairFinder(
   segments: Segment[],
 ): <From>(all: From[], rule: PairingRule<From>) => Pairing<From>[] {
-  const hourOf = (timeMs: number): number => Math.floor(timeMs / HOUR_MS);
-  const byHour = new Map<number, Segment[]>();
-  for (const segment of segments) {
-    const hour = hourOf(segment.startTimeMs);
-    byHour.set(hour, [...(byHour.get(hour) ?? []), segment]);
-  }
-
-  function startingIn([earliestMs, latestMs]: [number, number]): Segment[] {
-    const found: Segment[] = [];
-    for (let hour = hourOf(earliestMs); hour <= hourOf(latestMs); hour++)
-      found.push(...(byHour.get(hour) ?? []));
-    return found.filter(({ startTimeMs }) => startTimeMs >= earliestMs && startTimeMs <= latestMs);
-  }
-
+  const startingIn = indexByStartTime(segments);
   return (all, rule) =>
     all
       .flatMap(from =>
-        startingIn(rule.window(from)).flatMap(to => {
+        startingIn(...rule.window(from)).flatMap(to => {
           const cost = rule.cost(from, to);
           return cost === null ? [] : { from, to, cost };
         }),

@@ -11,11 +11,12 @@ import {
 } from '../../../test/fixtures/surveys';
 import { distanceToPathKm } from '../../../src/utils/geo/distance';
 import { HOUR_MS, MINUTE_MS } from '../../../src/utils/time/durations';
+import { Tally } from '../Tally';
 import { attachSurveys } from './attachSurveys';
 
 const bend = [km(0), km(10, 1), km(20)];
 const surveyed = (features, event = eastbound(20)) =>
-  attachSurveys([event], [surveyFile(features)]).events[0];
+  attachSurveys([event], [surveyFile(features)], new Tally())[0];
 
 describe('survey lines', () => {
   test('give a tornado its track and change none of its facts', () => {
@@ -55,7 +56,7 @@ describe('survey lines', () => {
 
   test('go to the tornado that fits best, not to the first that would do', () => {
     const twin = eastbound(20, { start: pointAt(0, 2), end: pointAt(20, 2) });
-    const { events } = attachSurveys([twin, eastbound(20)], [surveyFile([line(bend), line(bend)])]);
+    const events = attachSurveys([twin, eastbound(20)], [surveyFile([line(bend), line(bend)])], new Tally());
     expect(events.map(event => event.trackQuality)).toEqual(['endpoints', 'surveyed']);
   });
 
@@ -157,7 +158,7 @@ describe('survey polygons', () => {
       [{ ...band('EF1'), properties: { ef_rating: 'EF2' } }],
       'other/joplin-2011.geojson',
     );
-    expect(attachSurveys([joplin], [file]).events[0].shapeSource).toBe('unofficialSurvey');
+    expect(attachSurveys([joplin], [file], new Tally())[0].shapeSource).toBe('unofficialSurvey');
   });
 });
 
@@ -171,13 +172,15 @@ test('every feature that is left out is counted, with the reason', () => {
     box([0, 0, 1, 1], { stormdate: null }),
     line([km(300), km(310)]),
   ];
-  expect(attachSurveys([eastbound(20)], [surveyFile(features)]).skipped).toEqual({
-    repeated: 1,
-    'not a tornado': 1,
-    'no shape': 2,
-    'no date': 1,
-    'no tornado on record': 1,
-  });
+  const tally = new Tally();
+  attachSurveys([eastbound(20)], [surveyFile(features)], tally);
+  expect(tally.lines()).toEqual([
+    'Survey shapes left out, repeated: 1',
+    'Survey shapes left out, not a tornado: 1',
+    'Survey shapes left out, no shape: 2',
+    'Survey shapes left out, no date: 1',
+    'Survey shapes left out, no tornado on record: 1',
+  ]);
 });
 
 test.each([
@@ -185,5 +188,5 @@ test.each([
   ['{"type":"FeatureCollection"}', /^lines\.geojson: features/],
   ['{"features":[{"geometry":null,"properties":{}}]}', /^lines\.geojson: features\.0\.properties\.objectid/],
 ])('a malformed file is named, with the cause: %s', (text, message) => {
-  expect(() => attachSurveys([], [{ name: 'lines.geojson', text }])).toThrow(message);
+  expect(() => attachSurveys([], [{ name: 'lines.geojson', text }], new Tally())).toThrow(message);
 });

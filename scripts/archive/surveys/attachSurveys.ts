@@ -3,6 +3,7 @@ import { simplifyLine } from '../../../src/utils/geo/simplifyLine';
 import { RATING_LEVELS, ratingLevel, type RatingLevel } from '../../../src/utils/tornadoes/rating';
 import type { FootprintBand } from '../../../src/utils/tornadoes/tornado';
 import type { SourceFile } from '../table/sourceFile';
+import type { Tally } from '../Tally';
 import { centerline } from './centerline';
 import { matchLines } from './matchLines';
 import { matchOutlines } from './matchOutlines';
@@ -35,13 +36,8 @@ function capLevel(outline: SurveyOutline, top: RatingLevel | null): SurveyOutlin
 
 function footprintFields(outlines: SurveyOutline[], { start, end, rating }: Surveyable): Partial<Surveyable> {
   const bands = toBands(outlines.map(outline => capLevel(outline, ratingLevel(rating))));
-  const path =
-    end &&
-    centerline(
-      bands.flatMap(band => band.area),
-      start,
-      end,
-    );
+  const ground = bands.flatMap(band => band.area);
+  const path = end && centerline(ground, start, end);
   return {
     footprintGeo: simplifyFootprint(bands, FOOTPRINT_TOLERANCE_M),
     shapeSource: outlines[0]?.source,
@@ -61,33 +57,24 @@ function trackFields({ path, isExtended }: SurveyedTrack, { end }: Surveyable): 
   };
 }
 
-/** Gives U.S. tornadoes their surveyed tracks and footprints, and counts the shapes left out, by reason. */
+/** Gives U.S. tornadoes their surveyed tracks and footprints. */
 export function attachSurveys<Tornado extends Surveyable>(
   events: Tornado[],
   files: SourceFile[],
-): { events: Tornado[]; skipped: Record<string, number> } {
-  const { lines, outlines, skipped } = parseSurveys(files);
+  tally: Tally,
+): Tornado[] {
+  const { lines, outlines } = parseSurveys(files, tally);
   const findTornadoes = indexTornadoes(events.filter(event => event.country === 'US'));
 
   const linesOf = matchLines(lines, findTornadoes);
-  const tracks = new Map(
-    [...linesOf].map(([event, own]) => [
-      event,
-      surveyedTrack(
-        own.map(line => line.path),
-        event,
-      ),
-    ]),
-  );
+  const tracks = new Map([...linesOf].map(([event, own]) => [event, surveyedTrack(own, event)]));
   const outlinesOf = matchOutlines(outlines, findTornadoes, event => tracks.get(event)?.path);
   const matchedCount = [...linesOf.values(), ...outlinesOf.values()].flat().length;
+  tally.add('Survey shapes left out, no tornado on record', lines.length + outlines.length - matchedCount);
 
-  return {
-    events: events.map(event => {
-      const [own, track] = [outlinesOf.get(event), tracks.get(event)];
-      if (!own && !track) return event;
-      return { ...event, ...(own && footprintFields(own, event)), ...(track && trackFields(track, event)) };
-    }),
-    skipped: { ...skipped, 'no tornado on record': lines.length + outlines.length - matchedCount },
-  };
+  return events.map(event => {
+    const [own, track] = [outlinesOf.get(event), tracks.get(event)];
+    if (!own && !track) return event;
+    return { ...event, ...(own && footprintFields(own, event)), ...(track && trackFields(track, event)) };
+  });
 }

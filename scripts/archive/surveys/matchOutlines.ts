@@ -1,5 +1,6 @@
 import type { Position } from '../../../src/utils/geo/point';
 import { tornadoPath } from '../../../src/utils/tornadoes/tornadoPath';
+import { groupBy } from '../grouping';
 import { clocksAgree, matchCost, type FindTornadoes } from './nearbyTornadoes';
 import { endsOf, meanDistanceKm } from './pathMeasures';
 import type { Surveyable, SurveyOutline } from './surveyShape';
@@ -40,10 +41,5 @@ export function matchOutlines<Tornado extends Surveyable>(
     return claims.sort((a, b) => a.tier - b.tier || a.cost - b.cost)[0]?.tornado;
   }
 
-  const matches = new Map<Tornado, SurveyOutline[]>();
-  for (const outline of outlines) {
-    const owner = ownerOf(outline);
-    if (owner) matches.set(owner, [...(matches.get(owner) ?? []), outline]);
-  }
-  return matches;
+  return groupBy(outlines, ownerOf);
 }

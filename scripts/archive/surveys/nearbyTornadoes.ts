@@ -1,6 +1,7 @@
 import CheapRuler from 'cheap-ruler';
 import { toPosition, type Position } from '../../../src/utils/geo/point';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/utils/time/durations';
+import { HOUR_MS, MINUTE_MS } from '../../../src/utils/time/durations';
+import { indexByStartTime } from '../grouping';
 import type { Surveyable } from './surveyShape';
 
 /** A survey's clock can be off by a zone and by a day. */
@@ -13,16 +14,13 @@ export type FindTornadoes<Tornado> = (timeMs: number, position: Position) => Tor
 
 /** A quick, generous search for the tornadoes that a shape with this time and vertex could belong to. */
 export function indexTornadoes<Tornado extends Surveyable>(tornadoes: Tornado[]): FindTornadoes<Tornado> {
-  const dayOf = (timeMs: number): number => Math.floor(timeMs / DAY_MS);
-  const byDay: Partial<Record<number, Tornado[]>> = {};
-  for (const tornado of tornadoes) (byDay[dayOf(tornado.startTimeMs)] ??= []).push(tornado);
-
+  const startingIn = indexByStartTime(tornadoes);
   return (timeMs, position) => {
     const ruler = new CheapRuler(position[1]);
-    const isNear = ({ startTimeMs, start, lengthKm }: Tornado): boolean =>
-      Math.abs(startTimeMs - timeMs) <= CLOCK_SLACK_MS &&
-      ruler.distance(toPosition(start), position) <= (lengthKm ?? 0) + REACH_BEYOND_PATH_KM;
-    return [-2, -1, 0, 1, 2].flatMap(offset => byDay[dayOf(timeMs) + offset]?.filter(isNear) ?? []);
+    return startingIn(timeMs - CLOCK_SLACK_MS, timeMs + CLOCK_SLACK_MS).filter(
+      ({ start, lengthKm }) =>
+        ruler.distance(toPosition(start), position) <= (lengthKm ?? 0) + REACH_BEYOND_PATH_KM,
+    );
   };
 }
 

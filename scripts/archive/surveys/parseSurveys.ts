@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { areaSchema } from '../../../src/api/providers/wireSchemas';
 import { RATING_LEVELS, type RatingLevel } from '../../../src/utils/tornadoes/rating';
 import type { SourceFile } from '../table/sourceFile';
+import type { Tally } from '../Tally';
 import { factsSchemaFor } from './surveyFacts';
 import { readSurveyPage } from './surveyPage';
 import type { SurveyLine, SurveyOutline } from './surveyShape';
@@ -40,8 +41,6 @@ const shapeSchema = v.fallback(
 interface Surveys {
   lines: SurveyLine[];
   outlines: SurveyOutline[];
-  /** How many features were left out, by reason. */
-  skipped: Record<string, number>;
 }
 
 /** "EF3+" counts as 3. "EFU", "UNKNOWN" and "N/A" are unrated. */
@@ -49,10 +48,10 @@ function levelOf(label: string | null): RatingLevel | null {
   return RATING_LEVELS[Number(label?.match(/^E?F(\d)/)?.[1])] ?? null;
 }
 
-export function parseSurveys(files: SourceFile[]): Surveys {
+export function parseSurveys(files: SourceFile[], tally: Tally): Surveys {
   const lines: SurveyLine[] = [];
   const outlines: SurveyOutline[] = [];
-  const skipped = { 'not a tornado': 0, 'no shape': 0, 'no date': 0, repeated: 0 };
+  const leaveOut = (reason: string): void => tally.add(`Survey shapes left out, ${reason}`);
   const seen = new Set<string>();
 
   for (const file of files) {
@@ -60,14 +59,14 @@ export function parseSurveys(files: SourceFile[]): Surveys {
     for (const { geometry, properties } of readSurveyPage(file, featureSchema).features) {
       const { id, timeMs, label, source } = properties;
       const identity = JSON.stringify([timeMs, label, geometry]);
-      if (OTHER_STORMS.test(label ?? '')) skipped['not a tornado']++;
-      else if (geometry === null) skipped['no shape']++;
-      else if (timeMs === null) skipped['no date']++;
-      else if (seen.has(identity)) skipped.repeated++;
+      if (OTHER_STORMS.test(label ?? '')) leaveOut('not a tornado');
+      else if (geometry === null) leaveOut('no shape');
+      else if (timeMs === null) leaveOut('no date');
+      else if (seen.has(identity)) leaveOut('repeated');
       else if ('area' in geometry) outlines.push({ id, timeMs, level: levelOf(label), source, ...geometry });
       else lines.push(...geometry.paths.map(part => ({ id, timeMs, path: part })));
       seen.add(identity);
     }
   }
-  return { lines, outlines, skipped };
+  return { lines, outlines };
 }

@@ -2,7 +2,7 @@ import CheapRuler from 'cheap-ruler';
 import { distanceKm } from '../../../src/utils/geo/distance';
 import { toPoint, toPosition, type Point, type Position } from '../../../src/utils/geo/point';
 import { endsOf, lengthOfKm } from './pathMeasures';
-import type { Surveyable } from './surveyShape';
+import type { Surveyable, SurveyLine } from './surveyShape';
 import { trackAxis, type TrackAxis } from './trackAxis';
 
 export interface SurveyedTrack {
@@ -45,7 +45,8 @@ function farthestFrom(start: Point, points: Point[]): Point {
 }
 
 /** Makes one track of a tornado's survey lines, which may be drawn backward, stop short or run on. */
-export function surveyedTrack(lines: Position[][], tornado: Surveyable): SurveyedTrack {
+export function surveyedTrack(surveyLines: SurveyLine[], tornado: Surveyable): SurveyedTrack {
+  const lines = surveyLines.map(line => line.path);
   const { start, lengthKm } = tornado;
   const end = tornado.end ?? farthestFrom(start, lines.flatMap(endsOf).map(toPoint));
   const axis = trackAxis(start, end);

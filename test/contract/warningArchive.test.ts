@@ -25,8 +25,26 @@ async function replay(file, event) {
   return { http, warnings: (await feeds.read(historicWarningsFeed, event)).value };
 }
 
+/** Updates that the archive gives no duration, so that the index leaves them out, though their warnings ran on. */
+const UNTIMED_UPDATES = {
+  'Joplin, MO': [
+    {
+      warning: 'SGF.TO.31',
+      productId: '201105222239-KSGF-WWUS53-SVSSGF',
+      begin: '2011-05-22T22:39Z',
+      end: '2011-05-22T23:00Z',
+    },
+    {
+      warning: 'SGF.TO.32',
+      productId: '201105222319-KSGF-WWUS53-SVSSGF',
+      begin: '2011-05-22T23:19Z',
+      end: '2011-05-22T23:30Z',
+    },
+  ],
+};
+
 /** Shares no code with the app: ray casting on the raw rings, at the times that the index expects. */
-function independentCover({ file, expectedVersions }) {
+function independentCover({ file, expectedVersions, tornado: { place } }) {
   const { features } = readJson(file);
   const ringsOf = ({ productId, warning }) =>
     features
@@ -41,6 +59,7 @@ function independentCover({ file, expectedVersions }) {
     });
   return (point, timeMs) =>
     expectedVersions
+      .concat(UNTIMED_UPDATES[place] ?? [])
       .filter(
         ({ warning, begin, end }) =>
           warning.includes('.TO.') && Date.parse(begin) <= timeMs && timeMs < Date.parse(end),

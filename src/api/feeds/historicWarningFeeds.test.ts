@@ -1,5 +1,6 @@
 import { createTestSources } from '../../../test/fakes/createTestSources';
 import { at, polygonReply, polygonRow, product, warnedTornado } from '../../../test/fixtures/warningArchive';
+import { leadTime } from '../../utils/replay/warnings/leadTime';
 import { warningLevel } from '../../utils/replay/warnings/warningLevel';
 import { historicWarningsFeed, warningTextFeed } from './historicWarningFeeds';
 
@@ -13,6 +14,18 @@ async function ask(rows, event = warnedTornado) {
   const reading = await sources.feeds.read(historicWarningsFeed, event);
   return { ...sources, reading, warnings: reading.value };
 }
+
+test.each([
+  ['still warns, if the warning ran on', '22:00', { status: 'warned', minutes: 20 }],
+  ['does not warn, if it canceled the warning', '21:25', { status: 'unwarned' }],
+])('a last update with no duration is not drawn, and %s', async (_outcome, expire, lead) => {
+  const { warnings } = await ask([
+    polygonRow('21:10', '21:25', { expire }),
+    polygonRow('21:25', '21:25', { expire }),
+  ]);
+  expect(times(warnings)).toEqual(['21:10–21:25']);
+  expect(leadTime(warnings, { point: warnedTornado.start, timeMs: at('21:30') }, at('21:30'))).toEqual(lead);
+});
 
 describe('asking for a tornado’s warnings', () => {
   const curved = {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { HistoricWarning } from '../../utils/replay/historicWarning';
+import { withUntimedUpdates } from '../../utils/replay/warnings/untimedUpdates';
 import { warningLevel } from '../../utils/replay/warnings/warningLevel';
 import { Card } from '../shared/components/Card';
 import { Divider } from '../shared/components/Divider';
@@ -27,7 +28,7 @@ export function WarningSummary({ warning, warnings, timeZone }: Props): ReactNod
   const { t } = useWording();
   const { kind, office, number } = warning;
   const { badge, onBadge } = WARNING_LOOKS[warningLevel(warning)];
-  const versions = warnings.filter(
+  const versions = withUntimedUpdates(warnings).filter(
     other => other.kind === kind && other.office === office && other.number === number,
   );
   return (

@@ -68,6 +68,7 @@ const warningSchema = v.object({
   issuedMs: v.number(),
   expiresMs: v.number(),
   polygon: area,
+  untimedUpdate: v.optional(v.object({ expiresMs: v.number(), polygon: area })),
   pds: v.boolean(),
   emergency: v.boolean(),
   text: words,

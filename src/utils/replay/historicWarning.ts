@@ -15,6 +15,11 @@ export interface HistoricWarning {
   issuedMs: number;
   expiresMs: number;
   polygon: Polygon[];
+  /**
+   * The warning's last update, where the archive gives it no duration although the warning ran on.
+   * It follows this version, and has the warning's own expiry.
+   */
+  untimedUpdate?: { expiresMs: number; polygon: Polygon[] };
   pds: boolean;
   emergency: boolean;
   /** Only a download carries it, and not even that where the archive has none. */

@@ -13,9 +13,15 @@ function versionId(row: PolygonRow): string {
   return `${warningKey(row)}-${row.product_id ?? row.polygon_begin}`;
 }
 
+/** A cancellation has no duration either, but it cuts the warning's expiry short too. */
+function isUntimed({ polygon_begin, polygon_end, expire }: PolygonRow): boolean {
+  return polygon_end <= polygon_begin && polygon_begin < expire;
+}
+
 function toVersion(row: PolygonRow, siblings: PolygonRow[], eventId: string): HistoricWarning {
   const [first = row] = siblings;
   const next = siblings[siblings.indexOf(row) + 1];
+  const endsUntimed = next !== undefined && next === siblings.at(-1) && isUntimed(next);
   const tornadoThreat = row.phenomena === 'TO' ? row.damagetag : null;
   return {
     id: versionId(row),
@@ -28,6 +34,7 @@ function toVersion(row: PolygonRow, siblings: PolygonRow[], eventId: string): Hi
     // A row's own end can overlap its successor, fall short of it, or be a month late.
     expiresMs: Math.min(next?.polygon_begin ?? row.polygon_end, row.expire),
     polygon: row.area,
+    ...(endsUntimed && { untimedUpdate: { expiresMs: next.expire, polygon: next.area } }),
     pds: row.is_pds === true || tornadoThreat === 'CONSIDERABLE',
     emergency: row.is_emergency === true || tornadoThreat === 'CATASTROPHIC',
     text: null,

@@ -6,6 +6,7 @@ import { SPEEDS } from '../../../utils/replay/playback';
 import { timelineOf } from '../../../utils/replay/timeline';
 import { warningBands } from '../../../utils/replay/warningBands';
 import { strongestOver } from '../../../utils/replay/warnings/inForce';
+import { withUntimedUpdates } from '../../../utils/replay/warnings/untimedUpdates';
 import { fetchedOf } from '../../../utils/time/reading';
 import type { TornadoEvent } from '../../../utils/tornadoes/tornado';
 import { tornadoTitle } from '../../../utils/tornadoes/tornadoTitle';
@@ -48,7 +49,14 @@ export function TornadoReplay({ event, linkedFraction, mode, onModeChange }: Pro
 
   const { timeMs } = player;
   const { timeZone } = event;
-  const bands = warningBands(warnings, timeline);
+  const cover = withUntimedUpdates(warnings);
+  const bands = warningBands(cover, timeline);
+  const overhead = strongestOver(cover, pointAtTime(passage, timeMs), timeMs);
+  const notes = [
+    overhead !== null && !warnings.includes(overhead) && t('replay:note.untimedUpdate'),
+    ...recordGaps(wording, event),
+    mode === '3d' && t('replay:note.illustration'),
+  ].filter(note => note !== false);
 
   function openWarning(warningId: string | undefined): void {
     if (warningId !== undefined) navigation.navigate('WarningDetail', { id: event.id, warningId });
@@ -60,7 +68,7 @@ export function TornadoReplay({ event, linkedFraction, mode, onModeChange }: Pro
         player={player}
         scene={scene}
         leadEvent={event}
-        notes={recordGaps(wording, event).concat(mode === '3d' ? t('replay:note.illustration') : [])}
+        notes={notes}
         onPress={({ ids }) => openWarning(ids.find(id => warnings.some(warning => warning.id === id)))}
       >
         <ReplayHeader
@@ -77,12 +85,7 @@ export function TornadoReplay({ event, linkedFraction, mode, onModeChange }: Pro
           />
         </ReplayHeader>
         <Row>
-          <WarningBanner
-            reading={reading}
-            warning={strongestOver(warnings, pointAtTime(passage, timeMs), timeMs)}
-            timeZone={timeZone}
-            onOpen={openWarning}
-          />
+          <WarningBanner reading={reading} warning={overhead} timeZone={timeZone} onOpen={openWarning} />
           <WarningsButton reading={reading} player={player} timeZone={timeZone} onOpen={openWarning} />
         </Row>
       </ReplayMap>

@@ -19,6 +19,7 @@ export const replay = {
     estimatedStart: 'Estimated start, at the middle of its county',
     estimatedEnd: 'Estimated end, from length and bearing',
     assumedSpeed: 'No end time on record: {{speed}} assumed',
+    untimedUpdate: 'Warning not drawn: its record is incomplete',
     marked: 'The dot marks {{place}}',
     quietSkipped: 'Quiet hours are skipped',
     untimed_one: '{{count}} with no time on record comes last',

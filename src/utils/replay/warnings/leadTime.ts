@@ -5,6 +5,7 @@ import type { HistoricWarning } from '../historicWarning';
 import { pointAtKm, timeAtKm, type Passage } from '../passage';
 import { mergeSpans } from '../span';
 import { strongestOver } from './inForce';
+import { withUntimedUpdates } from './untimedUpdates';
 import { SEARCH_MARGIN_MS } from './warningSearch';
 
 export type LeadTime =
@@ -28,7 +29,7 @@ export function leadTime(
   touchdownMs: number,
 ): LeadTime {
   const cover = mergeSpans(
-    warnings
+    withUntimedUpdates(warnings)
       .filter(({ kind, polygon }) => kind === 'tornado' && isInsideArea(point, polygon))
       .map(({ issuedMs, expiresMs }) => ({ startMs: issuedMs, endMs: expiresMs })),
   ).find(({ endMs }) => endMs > timeMs);
@@ -46,8 +47,9 @@ export function warnedShare(warnings: HistoricWarning[], passage: Passage): numb
     { length: PATH_SAMPLES },
     (_, n) => ((n + 0.5) / PATH_SAMPLES) * passage.lengthKm,
   );
+  const cover = withUntimedUpdates(warnings);
   const warned = samplesKm.filter(
-    km => strongestOver(warnings, pointAtKm(passage, km), timeAtKm(passage, km))?.kind === 'tornado',
+    km => strongestOver(cover, pointAtKm(passage, km), timeAtKm(passage, km))?.kind === 'tornado',
   );
   return warned.length / PATH_SAMPLES;
 }

@@ -59,11 +59,11 @@ function drawContinent(events: TornadoEvent[]): ArchiveSketches['continent'] {
         .map(line => line.filter(([, lat]) => lat < OFF_PICTURE_LAT))
         .filter(line => line.length > 1),
       onCone,
-    );
+    ).replaceAll(' -', '-');
   const strong = events.filter(event => (ratingLevel(event.rating) ?? 0) >= CONTINENT_MIN_LEVEL);
   return {
     land: draw(merge(atlas, geometries).coordinates.flat()),
-    borders: draw(mesh(atlas, { type: 'GeometryCollection', geometries }).coordinates),
+    borders: draw(mesh(atlas, { type: 'GeometryCollection', geometries }, (a, b) => a !== b).coordinates),
     tracks: sketchEvents(strong, onCone),
     trackCount: strong.length,
   };

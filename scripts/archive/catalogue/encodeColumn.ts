@@ -9,7 +9,7 @@ import { asciiJson } from './asciiJson';
 /** Codes are shifted about in 32-bit integers. */
 const MAX_CODE = 2 ** 24;
 
-function pack(codes: number[], key: ColumnHeader['key']): string {
+function pack(codes: number[], key: ColumnHeader[1]): string {
   const bitsPerCode = 32 - Math.clz32(Math.max(...codes));
   const chars: number[] = [];
   let pending = 0;
@@ -22,15 +22,16 @@ function pack(codes: number[], key: ColumnHeader['key']): string {
     }
   }
   const text = String.fromCharCode(...[...chars, pending].map(char => char + FIRST_CHAR_CODE));
-  return asciiJson({ bitsPerCode, key } satisfies ColumnHeader) + SEPARATOR.field + text;
+  return asciiJson([bitsPerCode, key] satisfies ColumnHeader) + SEPARATOR.field + text;
 }
 
 function packByDictionary(values: unknown[]): string {
   const distinct = [...new Set(values)];
   const codes = new Map(distinct.map((value, code) => [value, code]));
+  const areNames = distinct.every(value => typeof value === 'string' && !value.includes(SEPARATOR.name));
   return pack(
     values.map(value => codes.get(value) ?? 0),
-    distinct,
+    areNames ? distinct.join(SEPARATOR.name) : distinct,
   );
 }
 

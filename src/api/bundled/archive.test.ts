@@ -118,6 +118,11 @@ test('keeps a track, a footprint with a hole, and a narrative', async () => {
   expect(await archive.narrative(other.id)).toBeNull();
 });
 
+test('keeps a name that holds the character which separates names', async () => {
+  const event = tornado({ nearPlace: 'Lloydminster, AB|SK' });
+  expect(await archiveOf([event]).archive.event(event.id)).toEqual(event);
+});
+
 test('opens twins, and a tornado whose time and place were corrected, by their ids', async () => {
   const first = tornado();
   const twin = tornado({ id: tornadoId(first, 2), rating: 'EF0' });

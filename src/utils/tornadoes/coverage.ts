@@ -6,6 +6,7 @@ import { TORNADO_SOURCES, type TornadoRecord, type TornadoSource } from './torna
 import type { TornadoQuery } from './tornadoQuery';
 
 export const FIRST_YEAR = 1950;
+export const FIRST_DAY = `${FIRST_YEAR}-01-01`;
 
 const SOURCES: Record<Country, TornadoSource[]> = { US: ['spc', 'ncei'], CA: ['eccc', 'ntp'] };
 
@@ -37,6 +38,7 @@ export function recordNotes(t: Translate, record: TornadoRecord): string[] {
   return [
     record.isPreliminary && t('tornadoes:note.preliminary'),
     record.end === null && record.trackQuality === 'endpoints' && t('tornadoes:note.touchdownOnly'),
+    record.isStartEstimated && t('tornadoes:note.estimatedStart'),
     record.isEndEstimated && t('tornadoes:note.estimatedEnd'),
     record.country === 'CA' && overlapsCanadianGap({ from: day, to: day }) && t('tornadoes:incomplete'),
   ].filter(note => note !== false);

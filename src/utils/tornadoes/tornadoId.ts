@@ -16,6 +16,10 @@ export function tornadoId({ country, startTimeMs, start }: Touchdown, ordinal = 
   return `${country.toLowerCase()}-${minute}-${point}${ordinal === 1 ? '' : `-${ordinal}`}`;
 }
 
+export function ordinalOf(id: string): number {
+  return Number(/w-(\d+)$/.exec(id)?.[1] ?? 1);
+}
+
 /** The touchdown as its source gave it, before any correction. Null for text that is no tornado's id. */
 export function parseTornadoId(id: string): Touchdown | null {
   const [, country, ...digits] = ID.exec(id) ?? [];

@@ -37,7 +37,7 @@ function Continent({ land, borders, tracks }: ArchiveSketches['continent']): Rea
       </Defs>
       <Path d={land} fill={`url(#${id}water)`} />
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-        <Path d={borders} stroke={`url(#${id}state)`} strokeWidth={1.2} />
+        <Path d={land + borders} stroke={`url(#${id}state)`} strokeWidth={1.2} />
         {tracks.map(({ level, d }) => (
           <Path
             key={level}

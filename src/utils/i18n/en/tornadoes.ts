@@ -8,5 +8,10 @@ export const tornadoes = {
   deaths_other: '{{value}} deaths',
   notableOnly: 'notable tornadoes only',
   incomplete: 'Records incomplete for this period',
-  note: { preliminary: 'Preliminary', touchdownOnly: 'Touchdown only', estimatedEnd: 'Estimated end' },
+  note: {
+    preliminary: 'Preliminary',
+    touchdownOnly: 'Touchdown only',
+    estimatedStart: 'Estimated position',
+    estimatedEnd: 'Estimated end',
+  },
 } as const;

@@ -8,18 +8,18 @@ export const ROWS_PER_SHARD = 2048;
 export const ROWS_PER_BLOCK = 32;
 const ROWS_PER_ANNEX = 512;
 
-/** None of these can occur in a polyline, and the first two cannot in a column's codes or in JSON. */
-export const SEPARATOR = { line: '\n', field: '\t', block: ';', row: ' ', track: ',' } as const;
+/** Each is a character that cannot occur in the parts it separates. */
+export const SEPARATOR = { line: '\n', field: '\t', block: ';', row: ' ', track: ',', name: '|' } as const;
 
 /** A column's codes are packed into printable ASCII, which Hermes keeps at one byte a character. */
 export const BITS_PER_CHAR = 6;
 export const FIRST_CHAR_CODE = 35;
 
-/** A code stands for the entry at that place in `key`, or, if `key` is a number, for their sum. */
-export interface ColumnHeader {
-  bitsPerCode: number;
-  key: unknown[] | number;
-}
+/**
+ * A code stands for the entry at that place in `key`, or, if `key` is a number, for their sum.
+ * A list of names is kept as one text, which saves the quotes.
+ */
+export type ColumnHeader = [bitsPerCode: number, key: unknown[] | string | number];
 
 export interface ShardEntry {
   name: string;

@@ -3,7 +3,8 @@ import { BITS_PER_CHAR, FIRST_CHAR_CODE, SEPARATOR, type ColumnHeader } from './
 /** Gives any row's value straight from the packed text, so that opening a column costs next to nothing. */
 export function readColumn(line: string): (row: number) => unknown {
   const [header = '', codes = ''] = line.split(SEPARATOR.field);
-  const { bitsPerCode, key } = JSON.parse(header) as ColumnHeader;
+  const [bitsPerCode, storedKey] = JSON.parse(header) as ColumnHeader;
+  const key = typeof storedKey === 'string' ? storedKey.split(SEPARATOR.name) : storedKey;
   const mask = (1 << bitsPerCode) - 1;
   return row => {
     const firstBit = row * bitsPerCode;

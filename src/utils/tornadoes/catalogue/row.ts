@@ -3,7 +3,7 @@ import { toPoint } from '../../geo/point';
 import { DAY_MS, MINUTE_MS } from '../../time/durations';
 import { zoneRuleAt } from '../../time/zones';
 import type { TornadoEvent } from '../tornado';
-import { tornadoId } from '../tornadoId';
+import { ordinalOf, tornadoId } from '../tornadoId';
 import { tornadoPath } from '../tornadoPath';
 import { SEPARATOR } from './layout';
 
@@ -14,7 +14,8 @@ type Reworked = 'id' | 'startTimeMs' | 'endTimeMs' | 'start' | 'end' | 'trackGeo
 
 /** Times are local, so that filters and charts need no zone rules. */
 interface Storable extends Omit<TrackedTornado, Reworked> {
-  /** Null where the id follows from the touchdown, as nearly all do. */
+  idOrdinal: number;
+  /** Null where the id follows from the touchdown and the ordinal, as nearly all do. */
   irregularId: string | null;
   /** Days since 1970 on the local calendar. */
   day: number;
@@ -48,6 +49,8 @@ export const COLUMNS = [
   'trackQuality',
   'shapeSource',
   'outbreakId',
+  'isStartEstimated',
+  'idOrdinal',
 ] as const;
 
 export type Cells = Pick<Storable, (typeof COLUMNS)[number]>;
@@ -63,9 +66,11 @@ export function toRow(tornado: TrackedTornado): Row {
   const zoneOffsetMs = zoneRuleAt(startTimeMs, facts.timeZone).offsetMs;
   const day = Math.floor((startTimeMs + zoneOffsetMs) / DAY_MS);
   const ends = tornadoPath({ start, end, trackGeo: null });
+  const idOrdinal = ordinalOf(id);
   return {
     cells: {
-      irregularId: id === tornadoId(tornado) ? null : id,
+      idOrdinal,
+      irregularId: id === tornadoId(tornado, idOrdinal) ? null : id,
       day,
       minuteOfDay: (startTimeMs + zoneOffsetMs - day * DAY_MS) / MINUTE_MS,
       zoneOffsetMs,
@@ -77,13 +82,13 @@ export function toRow(tornado: TrackedTornado): Row {
 }
 
 export function fromRow({ cells, lines }: Row): TrackedTornado {
-  const { irregularId, day, minuteOfDay, zoneOffsetMs, durationMinutes, ...facts } = cells;
+  const { idOrdinal, irregularId, day, minuteOfDay, zoneOffsetMs, durationMinutes, ...facts } = cells;
   const [ends = [], trackGeo = null] = lines.split(SEPARATOR.track).map(decodePath);
   const [start, end = null] = ends.map(toPoint);
   if (start === undefined) throw new Error('A row of the catalogue has no touchdown');
   const startTimeMs = day * DAY_MS + minuteOfDay * MINUTE_MS - zoneOffsetMs;
   return {
-    id: irregularId ?? tornadoId({ country: facts.country, startTimeMs, start }),
+    id: irregularId ?? tornadoId({ country: facts.country, startTimeMs, start }, idOrdinal),
     startTimeMs,
     endTimeMs: durationMinutes === null ? null : startTimeMs + durationMinutes * MINUTE_MS,
     start,

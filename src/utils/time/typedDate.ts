@@ -16,9 +16,18 @@ const FIRST_SHORT_YEAR = 50;
 const isoDay = (year: number, month: number, day: number): string =>
   new Date(Date.UTC(year, month - 1, day)).toISOString().slice(0, 10);
 
-function span(typedYear: number, month?: number, day?: number): DaySpan | TypedDateProblem {
+function fullYear(typedYear: number): number {
   const century = typedYear < FIRST_SHORT_YEAR ? 2000 : 1900;
-  const year = typedYear < 100 ? century + typedYear : typedYear;
+  return typedYear < 100 ? century + typedYear : typedYear;
+}
+
+function decade(typedYear: number): DaySpan {
+  const year = fullYear(typedYear);
+  return { first: isoDay(year, 1, 1), last: isoDay(year + 9, 12, 31) };
+}
+
+function span(typedYear: number, month?: number, day?: number): DaySpan | TypedDateProblem {
+  const year = fullYear(typedYear);
   const first = isoDay(year, month ?? 1, day ?? 1);
   const [, realMonth, realDay] = first.split('-').map(Number);
   if (realMonth !== (month ?? 1) || realDay !== (day ?? 1)) return 'noSuchDay';
@@ -34,11 +43,14 @@ function eitherOrder(a: number, b: number, year: number): DaySpan | TypedDatePro
 /** By the shape of the words: Y is a full year, M a month's name, and n a number of one or two digits. */
 const READERS: Partial<Record<string, (a: number, b: number, c: number) => DaySpan | TypedDateProblem>> = {
   Y: year => span(year),
-  Ys: year => ({ first: isoDay(year, 1, 1), last: isoDay(year + 9, 12, 31) }),
+  Ys: decade,
+  ns: decade,
   Yn: (year, month) => span(year, month),
   YM: (year, month) => span(year, month),
   nY: (month, year) => span(year, month),
   MY: (month, year) => span(year, month),
+  // A smaller number may be a day with no year.
+  Mn: (month, year) => (year < FIRST_SHORT_YEAR ? 'unreadable' : span(year, month)),
   Ynn: span,
   YMn: span,
   MnY: (month, day, year) => span(year, month, day),

@@ -10,11 +10,13 @@ export interface DateRangeProblem {
   problem: TypedDateProblem | 'reversed';
 }
 
+/** Both ends in the first field, as in "2011–2013". */
+const TWO_YEARS = /^\s*(\d{4})\s*(?:[-–—]|to)\s*(\d{4})\s*$/i;
+
 /** A blank end stays open. A month or year counts from its first day, or up to its last. */
 export function readTypedDateRange(typed: Record<RangeEdge, string>): DateRange | DateRangeProblem {
-  const [from, to] = [typed.from, typed.to].map(text =>
-    text.trim() === '' ? undefined : readTypedDate(text),
-  );
+  const ends = TWO_YEARS.exec(typed.from)?.slice(1) ?? [typed.from, typed.to];
+  const [from, to] = ends.map(text => (text.trim() === '' ? undefined : readTypedDate(text)));
   if (typeof from === 'string') return { edge: 'from', problem: from };
   if (typeof to === 'string') return { edge: 'to', problem: to };
   if (from && to && from.first > to.last) return { edge: 'to', problem: 'reversed' };

@@ -58,6 +58,10 @@ test('check 4: EF4 to EF5 in 2011 lists those 23 tornadoes and no other', async 
   expect(await scrollThroughRows(page, 23)).toEqual(
     Array(23).fill(expect.stringMatching(/^EF[45]\w+ \d+, 2011/)),
   );
+
+  await press(page, /^Sort/);
+  await page.getByRole('radio', { name: /^Deaths/ }).click();
+  await expect(page.getByTestId('event-row').first()).toContainText('Joplin');
 });
 
 test('check 5: a Canadian city in 2014 says that the records are incomplete', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { roundPoint } from '../../utils/geo/point';
 import type { Place } from '../../utils/places/place';
 import { deferred } from '../shared/components/deferred';
@@ -27,6 +27,10 @@ interface Props extends Pick<ExplorerParams, 'view' | 'sort' | 'radius'> {
 export const ExplorerResults = memo(function ExplorerResults(props: Props): ReactNode {
   const { search, place, height, coveredTop, view, sort, radius, onChange } = props;
   const [picked, pick] = usePickedTornado(search?.matches);
+  const pickedTornado = useMemo(
+    () => (picked === undefined ? undefined : search?.matches.tornadoAt(picked)),
+    [search, picked],
+  );
   const restingHeight = Math.max(MIN_SHEET_HEIGHT, Math.round(height * RESTING_SHEET_SHARE));
 
   return (
@@ -34,7 +38,7 @@ export const ExplorerResults = memo(function ExplorerResults(props: Props): Reac
       <ExplorerMap
         search={search}
         placeName={place?.name}
-        picked={picked?.tornado}
+        picked={pickedTornado}
         covered={{ top: coveredTop, bottom: restingHeight }}
         onPress={press => {
           pick(press);

@@ -1,16 +1,15 @@
 import { useState } from 'react';
 import type { Matches } from '../../utils/tornadoes/catalogue/matches';
-import { closestMatch, type ClosestMatch } from '../../utils/tornadoes/closestMatch';
+import { tappedMatch } from '../../utils/tornadoes/tappedMatch';
 import type { MapPress } from '../shared/map/protocol';
 
-/** The track under the last tap on the map. A tap on none, or a new search, drops it. */
-export function usePickedTornado(matches?: Matches): [ClosestMatch | null, (press: MapPress) => void] {
-  const [picked, setPicked] = useState<{ among: Matches; match: ClosestMatch | null }>();
+/** The index of the match under the last tap on the map. A tap on none, or a new search, drops it. */
+export function usePickedTornado(matches?: Matches): [number | undefined, (press: MapPress) => void] {
+  const [picked, setPicked] = useState<{ among?: Matches; index?: number }>({});
 
-  function pick({ point, reachKm }: MapPress): void {
-    if (matches)
-      setPicked({ among: matches, match: closestMatch(matches, { centre: point, radiusKm: reachKm }) });
+  function pick({ point: centre, reachKm: radiusKm }: MapPress): void {
+    setPicked({ among: matches, index: matches && tappedMatch(matches, { centre, radiusKm }) });
   }
 
-  return [picked && picked.among === matches ? picked.match : null, pick];
+  return [picked.among === matches ? picked.index : undefined, pick];
 }

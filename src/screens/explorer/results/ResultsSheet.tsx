@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import type { Place } from '../../../utils/places/place';
-import type { ClosestMatch } from '../../../utils/tornadoes/closestMatch';
 import { ANY_OUTBREAK } from '../../../utils/tornadoes/tornadoQuery';
 import { deferred } from '../../shared/components/deferred';
 import { ExpandingSheet } from '../../shared/components/ExpandingSheet';
@@ -15,7 +14,7 @@ const StoryView = deferred(async () => (await import('../story/StoryView')).Stor
 
 interface Props extends SearchProps, Pick<ExplorerParams, 'view' | 'sort'> {
   place: Place | undefined;
-  picked: ClosestMatch | null;
+  picked: number | undefined;
   restingHeight: number;
   expandedHeight: number;
 }
@@ -45,11 +44,9 @@ export function ResultsSheet(props: Props): ReactNode {
         </>
       }
     >
-      {view === 'list' && (
-        <TornadoList search={search} order={order} picked={picked?.index} onChange={onChange} />
-      )}
+      {view === 'list' && <TornadoList search={search} order={order} picked={picked} onChange={onChange} />}
       {view === 'story' && <StoryView search={search} timeZone={place?.timeZone} onChange={onChange} />}
-      {view === 'outbreaks' && <OutbreakList search={search} picked={picked?.tornado} onChange={onChange} />}
+      {view === 'outbreaks' && <OutbreakList search={search} picked={picked} onChange={onChange} />}
     </ExpandingSheet>
   );
 }

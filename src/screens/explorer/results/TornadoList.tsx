@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import {
   useCallback,
   useLayoutEffect,
@@ -20,25 +20,25 @@ const PAGE_ROWS = 200;
 
 interface Props extends SearchProps {
   order: MatchOrder;
-  /** The index of the match picked on the map, which goes to the top. */
+  /** The index of the match picked on the map, which goes to the top, above any notice. */
   picked: number | undefined;
 }
 
 export function TornadoList({ search, order, picked, onChange }: Props): ReactNode {
-  const {
-    matches,
-    query: { near },
-  } = search;
-  const list = useRef<FlashListRef<number>>(null);
+  const { matches } = search;
+  const { near } = search.query;
   const take = useMemo(() => orderMatches(matches, order, near), [matches, order, near]);
   const [scrolled, setScrolled] = useState({ take, count: PAGE_ROWS });
   const count = scrolled.take === take ? scrolled.count : PAGE_ROWS;
-  const rows = useMemo(
-    () => (picked === undefined ? take(count) : [picked, ...take(count).filter(index => index !== picked)]),
-    [take, count, picked],
-  );
+  const rows = useMemo(() => take(count).filter(index => index !== picked), [take, count, picked]);
 
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [take, picked]);
+  // Recycling shuffles the rows' views, and with them the order of keyboard focus. So a scrolled list starts afresh.
+  const [listKey, setListKey] = useState(0);
+  const hasScrolled = useRef(false);
+  useLayoutEffect(() => {
+    if (hasScrolled.current) setListKey(key => key + 1);
+    hasScrolled.current = false;
+  }, [take, picked]);
 
   const renderRow = useCallback(
     ({ item }: { item: number }): ReactElement => {
@@ -52,11 +52,17 @@ export function TornadoList({ search, order, picked, onChange }: Props): ReactNo
 
   return (
     <FlashList
-      ref={list}
+      key={listKey}
       data={rows}
       renderItem={renderRow}
-      ListHeaderComponent={<SearchNotices search={search} onChange={onChange} />}
+      ListHeaderComponent={
+        <>
+          {picked !== undefined && renderRow({ item: picked })}
+          <SearchNotices search={search} onChange={onChange} />
+        </>
+      }
       maintainVisibleContentPosition={{ disabled: true }}
+      onScroll={() => (hasScrolled.current = true)}
       onEndReachedThreshold={4}
       onEndReached={count < matches.count ? () => setScrolled({ take, count: count + PAGE_ROWS }) : null}
     />

@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { searchNotes } from '../../utils/tornadoes/searchNotes';
+import { searchNotes, type SearchNote } from '../../utils/tornadoes/searchNotes';
 import { isFiltered } from '../../utils/tornadoes/tornadoQuery';
 import { Button } from '../shared/components/Button';
+import { Fill } from '../shared/components/Fill';
+import { Icon } from '../shared/components/Icon';
 import { Notice } from '../shared/components/Notice';
+import { Row } from '../shared/components/Row';
+import { Text } from '../shared/components/Text';
 import type { ArchiveSearch } from '../shared/history/useArchiveSearch';
 import { useWording } from '../shared/hooks/useWording';
 import { spacing } from '../shared/theme/theme';
@@ -13,6 +17,21 @@ const NO_FILTERS = { from: undefined, to: undefined, min: undefined, max: undefi
 
 export interface SearchProps extends Pick<ParamsProps, 'onChange'> {
   search: ArchiveSearch;
+}
+
+/** Slimmer than a notice, since it heads nearly every Canadian search and must leave room for rows. */
+function CoverageNote({ title, detail }: SearchNote): ReactNode {
+  return (
+    <Row>
+      <Icon name="information-outline" color="accent" size={20} />
+      <Fill>
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" color="textSecondary">
+          {detail}
+        </Text>
+      </Fill>
+    </Row>
+  );
 }
 
 /** Says where the records are incomplete, and what to try when nothing matched. */
@@ -27,7 +46,7 @@ export function SearchNotices({ search, onChange }: SearchProps): ReactNode {
   return (
     <View style={styles.notices}>
       {notes.map(note => (
-        <Notice key={note.title} icon="information-outline" {...note} />
+        <CoverageNote key={note.title} {...note} />
       ))}
       {isEmpty && (
         <Notice

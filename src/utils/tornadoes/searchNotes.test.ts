@@ -1,7 +1,7 @@
 import { testWording } from '../../../test/fakes/testWording';
 import { tornado } from '../../../test/fixtures/tornadoes';
 import { recordNotes } from './coverage';
-import { recordsEnd, searchNotes } from './searchNotes';
+import { recordsEnd, searchedSpan, searchNotes } from './searchNotes';
 
 const wording = testWording();
 const manifest = {
@@ -28,6 +28,16 @@ test('judges an outbreak by its own dates', () => {
   expect(
     titles({ countries: ['US', 'CA'], outbreak: { startDate: '1985-05-31', endDate: '1985-05-31' } }),
   ).toEqual([]);
+});
+
+test('says that U.S. records begin in 1950 to someone who looks for 1925', () => {
+  expect(titles({ query: { to: '1925-12-31' } })).toEqual(['U.S. records begin in 1950']);
+  expect(titles({ query: { from: '1950-01-01' } })).toEqual([]);
+});
+
+test('charts no year that lies outside the record', () => {
+  const query = { from: '1900-01-01', to: '2099-12-31' };
+  expect(searchedSpan(scope({ query }))).toEqual({ from: '1950-01-01', to: '2026-08-27' });
 });
 
 test('says when the records end in each country searched', () => {

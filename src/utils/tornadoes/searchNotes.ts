@@ -1,7 +1,8 @@
 import { joinFacts, type Wording } from '../i18n/wording';
 import type { Country } from '../places/place';
+import type { DateRange } from '../time/typedDateRange';
 import type { ArchiveManifest } from './archiveManifest';
-import { isNotableOnly, lastRecordDay, overlapsCanadianGap } from './coverage';
+import { FIRST_DAY, FIRST_YEAR, isNotableOnly, lastRecordDay, overlapsCanadianGap } from './coverage';
 import type { Outbreak } from './tornado';
 import type { TornadoQuery } from './tornadoQuery';
 
@@ -37,10 +38,29 @@ export function searchNotes(
   ) {
     notes.push({ title: t('tornadoes:incomplete'), detail: t('story:coverage.canadianGaps') });
   }
-  if (countries.length === 0) {
+  if (countries.includes('US') && (query.from ?? query.to ?? FIRST_DAY) < FIRST_DAY) {
+    notes.push({
+      title: t('story:coverage.earlyTitle', { year: FIRST_YEAR }),
+      detail: t('story:coverage.earlyDetail'),
+    });
+  }
+  if (countries.length === 0 && query.country === undefined) {
     notes.push({ title: t('story:coverage.outsideTitle'), detail: t('story:coverage.outsideDetail') });
   }
   return notes;
+}
+
+/** The part of the record that a search runs over. An outbreak leaves both ends open. */
+export function searchedSpan({ query: { from, to }, manifest, countries, outbreak }: SearchScope): DateRange {
+  if (outbreak) return {};
+  const lastDay = countries
+    .flatMap(country => lastRecordDay(manifest, country) ?? [])
+    .sort()
+    .at(-1);
+  return {
+    from: from && from > FIRST_DAY ? from : FIRST_DAY,
+    to: lastDay && to && to < lastDay ? to : lastDay,
+  };
 }
 
 /** The caption of a total: "Records end Aug 27, 2026". Empty where no record covers the search. */

@@ -18,3 +18,8 @@ test.each([
   expect(periods[0].firstDay).toBe(firstDay);
   expect(periods.map(({ count }) => count)).toEqual(counts);
 });
+
+test('shows a lone tornado among the empty decades that were searched', () => {
+  const { periods } = timelineOf([toDayNumber('1987-07-31')], { from: '1950-01-01', to: '2026-08-27' });
+  expect(periods.map(({ count }) => count)).toEqual([0, 0, 0, 1, 0, 0, 0, 0]);
+});

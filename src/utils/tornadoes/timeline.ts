@@ -1,5 +1,6 @@
-import { toIsoDay } from '../time/dayNumber';
+import { toDayNumber, toIsoDay } from '../time/dayNumber';
 import { DAY_MS } from '../time/durations';
+import type { DateRange } from '../time/typedDateRange';
 import { tally } from './matchTotals';
 
 export type TimelineUnit = 'day' | 'month' | 'year';
@@ -52,11 +53,11 @@ function periodStarts(
   return Array.from({ length: count }, (_, period) => firstDayOf((first + period) * length));
 }
 
-/** Counts day numbers in the shortest calendar periods that fit a small chart. */
-export function timelineOf(days: number[]): Timeline {
+/** Counts day numbers in the shortest calendar periods that fit a small chart, which takes in all of `span` too. */
+export function timelineOf(days: number[], span: DateRange = {}): Timeline {
   if (days.length === 0) return { unit: 'year', periods: [] };
-  const firstDay = days.reduce((a, b) => (a < b ? a : b));
-  const lastDay = days.reduce((a, b) => (a > b ? a : b));
+  const firstDay = days.reduce((a, b) => (a < b ? a : b), span.from ? toDayNumber(span.from) : Infinity);
+  const lastDay = days.reduce((a, b) => (a > b ? a : b), span.to ? toDayNumber(span.to) : -Infinity);
   const step =
     STEPS.find(candidate => periodStarts(firstDay, lastDay, candidate).length <= MAX_PERIODS) ?? LONGEST_STEP;
   const starts = periodStarts(firstDay, lastDay, step);

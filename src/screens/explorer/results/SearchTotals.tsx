@@ -21,7 +21,9 @@ function whatWasCounted(
   const { t } = wording;
   if (query.near)
     return t('explorer:total.near', { count, place: placeName ?? t('explorer:total.thisPoint') });
-  if (outbreak) return t('explorer:total.outbreak', { count, days: outbreakDays(wording, outbreak) });
+  const hasDates = (query.from ?? query.to) !== undefined;
+  if (outbreak && !hasDates)
+    return t('explorer:total.outbreak', { count, days: outbreakDays(wording, outbreak) });
   return t(query.outbreakId === undefined ? 'explorer:total.everywhere' : 'explorer:total.outbreaks', {
     count,
   });
@@ -51,7 +53,7 @@ export function SearchTotals({
           </Text>
         </View>
         <Fill>
-          <TimelineChart matches={matches} />
+          <TimelineChart search={search} />
         </Fill>
       </Row>
       <Text variant="caption" color="textTertiary">

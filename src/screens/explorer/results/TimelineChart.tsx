@@ -1,19 +1,20 @@
 import { useMemo, type ReactNode } from 'react';
-import type { Matches } from '../../../utils/tornadoes/catalogue/matches';
 import { hourBars, timelineBars } from '../../../utils/tornadoes/chartBars';
 import { countsByHour } from '../../../utils/tornadoes/matchTotals';
+import { searchedSpan } from '../../../utils/tornadoes/searchNotes';
 import { timelineOf } from '../../../utils/tornadoes/timeline';
+import type { ArchiveSearch } from '../../shared/history/useArchiveSearch';
 import { useWording } from '../../shared/hooks/useWording';
 import { BarChart } from '../BarChart';
 
-/** The matches over time. Those of a single day are shown by the hour. */
-export function TimelineChart({ matches }: { matches: Matches }): ReactNode {
+/** The matches over the period searched. A single day is shown by the hour. */
+export function TimelineChart({ search }: { search: ArchiveSearch }): ReactNode {
   const wording = useWording();
   const bars = useMemo(() => {
-    const timeline = timelineOf(matches.column('day'));
+    const timeline = timelineOf(search.matches.column('day'), searchedSpan(search));
     return timeline.periods.length === 1
-      ? hourBars(wording, countsByHour(matches))
+      ? hourBars(wording, countsByHour(search.matches))
       : timelineBars(wording, timeline);
-  }, [matches, wording]);
+  }, [search, wording]);
   return bars.length > 0 && <BarChart label={wording.t('explorer:timeline.label')} bars={bars} height={42} />;
 }

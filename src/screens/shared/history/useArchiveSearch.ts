@@ -21,7 +21,8 @@ export function useArchiveSearch(query: TornadoQuery): ArchiveSearch | undefined
       query.outbreakId === undefined ? [] : archive.outbreaks(),
     ]);
     const outbreak = outbreaks.find(({ id }) => id === query.outbreakId);
-    const countries = query.country ? [query.country] : (countriesNear ?? outbreak?.countries ?? COUNTRIES);
+    const reached = countriesNear ?? outbreak?.countries ?? COUNTRIES;
+    const countries = reached.filter(country => country === (query.country ?? country));
     return { query, matches, manifest, countries, outbreak };
   }, [archive, cities, query]);
   return useLoaded(search, { keepsPrevious: true });

@@ -23,6 +23,8 @@ export const story = {
     partialOutbreak_one: '{{count}} of this outbreak’s {{total}} tornadoes is on hand.',
     partialOutbreak_other: '{{count}} of this outbreak’s {{total}} tornadoes are on hand.',
     canadianGaps: 'Canada’s gaps: before 1980, and 2010–2016',
+    earlyTitle: 'U.S. records begin in {{year}}',
+    earlyDetail: 'Earlier tornadoes are not counted.',
     outsideTitle: 'No records for this area',
     outsideDetail: 'It lies outside the U.S. and Canada.',
     recordsEnd: 'Records end {{date}}',

@@ -44,6 +44,17 @@ test('a saved place shows its alert, outlasts a restart, and goes when deleted',
   await expect(page.getByText('Start with a place')).toBeVisible();
 });
 
+test('a farm saved from the map is told apart from its town', async ({ page }) => {
+  await page.goto('/explorer?lat=37.65&lon=-99.23');
+  await button(page, 'Save Greensburg, KS').click();
+  await button(page, 'Near place').click();
+  await page.getByTestId('place-search-input').fill('Greensburg KS');
+  await button(page, 'Save Greensburg, KS').click();
+
+  const cards = page.getByTestId('saved-place');
+  await expect(cards).toHaveText([/^Greensburg, KS 5 mi NE of town/, /^Greensburg, KS Tornado Warning/]);
+});
+
 test('a link shows its point on every tab, and leaves the active place alone', async ({ page }) => {
   await choosePlace(page, 'Moore');
   await page.goto(`/home?${at(joplin)}`);

@@ -16,6 +16,7 @@ import { skyGradient } from '../shared/sky/skyGradient';
 import { radius, spacing, tokens } from '../shared/theme/theme';
 import { conditionIcon } from '../shared/weather/conditionIcon';
 import { useWeather } from '../shared/weather/useWeather';
+import { OffsetFromTown } from './OffsetFromTown';
 import { SavedPlaceAlerts } from './SavedPlaceAlerts';
 
 export function SavedPlaceCard({ place, onPress }: { place: Place; onPress: () => void }): ReactNode {
@@ -36,6 +37,7 @@ export function SavedPlaceCard({ place, onPress }: { place: Place; onPress: () =
             {placeLabel(place)}{' '}
             {isActive && <Icon name="check-circle" color={tokens.color.dark.accent} size={15} />}
           </Text>
+          <OffsetFromTown place={place} />
           <SavedPlaceAlerts place={place} />
         </Fill>
         {weather && <Icon name={conditionIcon(weather.symbol, weather.isNight)} color="textOnSky" />}

@@ -1,5 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useAppSelector } from '../../../store/hooks';
+import { selectShownPlace } from '../../../store/placeSelectors';
 import { ANY_OUTBREAK } from '../../../utils/tornadoes/tornadoQuery';
 import { Segmented } from '../../shared/components/Segmented';
 import { useWording } from '../../shared/hooks/useWording';
@@ -24,11 +27,16 @@ export function ModeSwitch({
   onSearchCity,
 }: ParamsProps & { onSearchCity: () => void }): ReactNode {
   const { t } = useWording();
+  const navigation = useNavigation();
+  const hasPlace = useAppSelector(state => selectShownPlace(state) !== null);
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
   const labels = width < WIDTH_FOR_FULL_LABELS * fontScale ? 'shortMode' : 'mode';
   const enter: Record<Mode, () => void> = {
-    near: () => onChange(centredOn({}, params)),
+    near: () => {
+      onChange(centredOn({}, params));
+      if (!hasPlace) navigation.navigate('Search');
+    },
     city: onSearchCity,
     outbreaks: () => onChange({ outbreak: ANY_OUTBREAK }),
   };

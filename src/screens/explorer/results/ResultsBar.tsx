@@ -22,16 +22,9 @@ interface Props extends SearchProps {
   order: MatchOrder;
 }
 
-export function ResultsBar({
-  search: {
-    query: { near },
-    outbreak,
-  },
-  place,
-  view,
-  order,
-  onChange,
-}: Props): ReactNode {
+export function ResultsBar({ search, place, view, order, onChange }: Props): ReactNode {
+  const { outbreak } = search;
+  const { near } = search.query;
   const { t } = useWording();
   const navigation = useNavigation();
   const [showsDownloads, setShowsDownloads] = useState(false);
@@ -51,7 +44,10 @@ export function ResultsBar({
           look="text"
           icon="map-marker-plus-outline"
           label={t('common:noPlace.action')}
-          onPress={() => navigation.navigate('Search')}
+          onPress={() => {
+            onChange({ radius: undefined });
+            navigation.navigate('Search');
+          }}
         />
       )}
       <Fill />

@@ -10,8 +10,7 @@ import { radius, spacing, themedStyles, tokens, useTheme } from '../theme/theme'
 interface Props {
   query: string;
   onChange: (query: string) => void;
-  /** The keyboard's search key. */
-  onSubmit?: () => void;
+  onSubmit: () => void;
 }
 
 export function PlaceSearchField({ query, onChange, onSubmit }: Props): ReactNode {
@@ -25,7 +24,7 @@ export function PlaceSearchField({ query, onChange, onSubmit }: Props): ReactNod
       <TextInput
         testID="place-search-input"
         aria-label={t('search:field')}
-        placeholder={t('search:field')}
+        placeholder={t('search:placeholder')}
         placeholderTextColor={colors.textTertiary}
         selectionColor={colors.accent}
         keyboardAppearance={scheme}
@@ -58,6 +57,7 @@ export function PlaceSearchField({ query, onChange, onSubmit }: Props): ReactNod
 
 const useStyles = themedStyles(({ colors }) => ({
   field: {
+    flex: 1,
     paddingLeft: spacing.md,
     borderRadius: radius.control,
     borderWidth: 1.5,

@@ -1,5 +1,6 @@
 export const search = {
   field: 'Search a U.S. or Canadian city',
+  placeholder: 'U.S. or Canadian city',
   clearField: 'Clear the search',
   suggestions: 'Suggestions',
   noMatch: 'No U.S. or Canadian place matches',
@@ -14,6 +15,7 @@ export const search = {
   save: 'Save {{place}}',
   unsave: 'Remove the bookmark from {{place}}',
   delete: 'Delete {{place}}',
+  offset: '{{distance}} {{direction}} of town',
   checkingAlerts: 'Checking alerts',
   location: {
     title: 'Current location',

@@ -2,7 +2,7 @@ import { createTestSources } from '../../../test/fakes/createTestSources';
 import { testWording } from '../../../test/fakes/testWording';
 import { detroit, joplin, moore } from '../../../test/fixtures/places';
 import { outlookFeature, outlookFile, squareAround } from '../../../test/fixtures/spc';
-import { describeRisk } from '../../utils/outlooks/describeRisk';
+import { caveatOf, describeRisk } from '../../utils/outlooks/describeRisk';
 import { discusses } from '../../utils/outlooks/forecastDiscussion';
 import { productFor } from '../../utils/outlooks/outlook';
 import { riskAt } from '../../utils/outlooks/riskAt';
@@ -109,6 +109,26 @@ test('keeps an outlook for six hours, but checks Day 1 when its next issue is du
   expect(await statuses()).toEqual(['stale', 'fresh']);
   clock.advance(HOUR_MS);
   expect(await statuses()).toEqual(['failed', 'failed']);
+});
+
+test('keeps asking for a Day 1 issue that is late', async () => {
+  const { http, clock, riskInWords } = setUp(around('SLGT', 1));
+  clock.advance(4 * HOUR_MS);
+  expect((await riskInWords(1, 'categorical')).title).toBe('Slight risk');
+
+  http.reply('day1otlk_cat', outlookFile(around('MDT', 1, { ISSUE: '202605070125' })));
+  clock.advance(HOUR_MS / 4);
+  expect((await riskInWords(1, 'categorical')).title).toBe('Moderate risk');
+});
+
+test('says so when Day 1 has moved on to the coming day, or a map is empty', async () => {
+  const caveatFor = async feature => {
+    const { read, clock } = setUp(feature);
+    return caveatOf((await read(1, 'tornado')).value, moore.timeZone, clock.nowMs(), testWording());
+  };
+  expect(await caveatFor(around('0.05', 1))).toBeNull();
+  expect(await caveatFor(around('0.05', 1, { VALID: '202605071200' }))).toMatch(/starts at 7:00.am/);
+  expect(await caveatFor(outlookFeature('', null))).toMatch(/no risk area anywhere/);
 });
 
 describe('the forecaster discussion', () => {

@@ -1,5 +1,5 @@
 import type { Point } from '../../utils/geo/point';
-import type { Outlook, OutlookLayer } from '../../utils/outlooks/outlook';
+import { skipsTonight, type Outlook, type OutlookLayer } from '../../utils/outlooks/outlook';
 import { riskAt, type PlaceRisk } from '../../utils/outlooks/riskAt';
 import { MINUTE_MS } from '../../utils/time/durations';
 import { fetchedOf } from '../../utils/time/reading';
@@ -14,10 +14,11 @@ const overnightFeed: Feed<OutlookLayer, Outlook> = {
   load: (layer, { transport, clock }) => fetchOvernightOutlook(transport, layer, clock.nowMs()),
 };
 
-/** From about 06 UTC, Day 1 describes the day that starts at 12. The issue before it covers the gap. */
 async function dayOneIssues(layer: OutlookLayer, { feeds, clock }: FeedContext): Promise<Outlook[]> {
   const latest = freshValue(await feeds.read(outlookFeed, { day: 1, layer }));
-  const overnight = latest.validFromMs > clock.nowMs() && fetchedOf(await feeds.read(overnightFeed, layer));
+  // An update that is out ahead of its time has already replaced the issue before it.
+  if (!skipsTonight(latest, clock.nowMs())) return [{ ...latest, validFromMs: latest.issuedAtMs }];
+  const overnight = fetchedOf(await feeds.read(overnightFeed, layer));
   return overnight ? [overnight.value, latest] : [latest];
 }
 

@@ -172,6 +172,13 @@ describe('a product counts only in the hours that it is valid', () => {
     expect(subsByHour(await scoreAt(moore), 'lift')).toEqual([0, 0, 0, 0, 0, 0]);
   });
 
+  test('an update, from the moment that it replaces the outlook before it', async () => {
+    const { http, scoreAt, requestsTo } = createTestPotential('quiet', '2026-05-06T19:50:00Z');
+    http.reply('day1otlk_cat', overMoore('HIGH', { ISSUE: '202605061948', VALID: '202605062000' }));
+    expect(subsByHour(await scoreAt(moore), 'lift')[0]).toBe(0.8);
+    expect(requestsTo('archive')).toEqual([]);
+  });
+
   test('the evening outlook until 12 UTC, when Day 1 has already moved on', async () => {
     const { http, scoreAt } = createTestPotential('quiet', '2026-05-07T08:20:00Z');
     http.reply('day1otlk_cat', overMoore('MRGL', { VALID: '202605071200', EXPIRE: '202605081200' }));

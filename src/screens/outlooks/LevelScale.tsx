@@ -11,7 +11,7 @@ import { inkOn } from './inkOn';
 
 interface Props {
   outlook: Outlook;
-  risk: PlaceRisk;
+  risk: PlaceRisk | null;
 }
 
 interface Step {
@@ -28,14 +28,14 @@ function stepsOf({ outlook, risk }: Props, { t }: Wording): Step[] {
       mark: level === 0 ? '–' : String(level),
       name: t(`outlooks:category.${category}.name`),
       fill: tokens.outlook[category].fill,
-      isHere: category === risk.category,
+      isHere: category === risk?.category,
     }));
   }
   const chances = outlook.areas.filter(level => level.kind === 'probability');
   return [...new Map(chances.map(({ percent, fill }) => [percent, fill]))].map(([percent, fill]) => ({
     mark: t('outlooks:percent', { percent }),
     fill,
-    isHere: percent === risk.probabilityPct,
+    isHere: percent === risk?.probabilityPct,
   }));
 }
 
@@ -46,9 +46,9 @@ export function LevelScale(props: Props): ReactNode {
   const steps = stepsOf(props, wording);
   if (steps.length === 0) return null;
   return (
-    <Row spread gap="xs" role="group" aria-label={wording.t('outlooks:legend')}>
+    <Row gap="xs" role="group" aria-label={wording.t('outlooks:legend')}>
       {steps.map(({ mark, name, fill, isHere }) => (
-        <View key={mark} accessible style={[styles.step, name !== undefined && styles.named]}>
+        <View key={mark} accessible style={styles.step}>
           <View style={[styles.swatch, { backgroundColor: fill }, isHere && styles.ringed]}>
             <Text variant="caption" color={inkOn(fill)}>
               {mark}
@@ -71,7 +71,8 @@ export function LevelScale(props: Props): ReactNode {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  step: { flexGrow: 1, flexShrink: 1, minWidth: 36, alignItems: 'center', gap: spacing.xs },
+  // Sized from their names up, so that a narrow phone gives the longer ones more room.
+  step: { flexGrow: 1, flexShrink: 1, minWidth: 36, maxWidth: 58, alignItems: 'center', gap: spacing.xs },
   swatch: {
     alignSelf: 'stretch',
     alignItems: 'center',
@@ -79,7 +80,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: 'transparent',
   },
-  // Equal widths where there is room, while a narrow phone still gives the longer names more.
-  named: { maxWidth: 58 },
   ringed: { borderColor: colors.text },
 }));

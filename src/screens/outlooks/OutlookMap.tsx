@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { boundsAround } from '../../utils/geo/bounds';
+import type { Bounds, Point } from '../../utils/geo/point';
 import type { OutlookArea, OutlookProduct } from '../../utils/outlooks/outlook';
 import type { Place } from '../../utils/places/place';
 import { useWording } from '../shared/hooks/useWording';
@@ -9,7 +10,14 @@ import type { MapArea, MapMarker } from '../shared/map/protocol';
 import { useTheme, type Theme } from '../shared/theme/theme';
 import { HATCH_DENSITY } from './hatching';
 
-const VIEW_RADIUS_KM = 650;
+const VIEW_REACH_KM = { eastWest: 650, northSouth: 300 };
+
+/** Wider than it is tall, or the strip of map on a small phone would zoom out to the whole country. */
+function viewAround(point: Point): Bounds {
+  const [west, , east] = boundsAround(point, VIEW_REACH_KM.eastWest);
+  const [, south, , north] = boundsAround(point, VIEW_REACH_KM.northSouth);
+  return [west, south, east, north];
+}
 
 function toMapArea(level: OutlookArea, id: string, { scheme, colors }: Theme): MapArea {
   const { area, fill, stroke } = level;
@@ -42,7 +50,7 @@ export function OutlookMap({ product, areas, place: { lat, lon, name }, covered 
   return (
     <MapView
       label={t('outlooks:mapLabel', { day: product.day, layer: t(`outlooks:layer.${product.layer}`) })}
-      frame={useMemo(() => boundsAround({ lat, lon }, VIEW_RADIUS_KM), [lat, lon])}
+      frame={useMemo(() => viewAround({ lat, lon }), [lat, lon])}
       areas={useMemo(
         () => areas?.map((level, index) => toMapArea(level, `${level.kind}-${index}`, theme)),
         [areas, theme],

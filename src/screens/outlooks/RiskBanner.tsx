@@ -1,20 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { describeRisk } from '../../utils/outlooks/describeRisk';
+import type { RiskDescription } from '../../utils/outlooks/describeRisk';
 import type { Outlook } from '../../utils/outlooks/outlook';
 import type { PlaceRisk } from '../../utils/outlooks/riskAt';
-import type { Place } from '../../utils/places/place';
-import { MINUTE_MS } from '../../utils/time/durations';
 import { Fill } from '../shared/components/Fill';
 import { Row } from '../shared/components/Row';
 import { Text } from '../shared/components/Text';
-import { useNow } from '../shared/hooks/useClockSelector';
-import { useWording } from '../shared/hooks/useWording';
 import { radius, spacing, tokens } from '../shared/theme/theme';
 import { useColor, type Color } from '../shared/theme/useColor';
 import { inkOn } from './inkOn';
 
 const PLAIN = { banner: 'surfaceRaised', onBanner: 'text' };
+
+interface Props {
+  outlook: Outlook;
+  risk: PlaceRisk | null;
+  description: RiskDescription;
+}
 
 function bannerColors({ areas }: Outlook, risk: PlaceRisk): { banner: Color; onBanner: Color } {
   if (risk.category) return tokens.outlook[risk.category];
@@ -22,19 +24,9 @@ function bannerColors({ areas }: Outlook, risk: PlaceRisk): { banner: Color; onB
   return chance ? { banner: chance.fill, onBanner: inkOn(chance.fill) } : PLAIN;
 }
 
-export function RiskBanner({
-  outlook,
-  place,
-  risk,
-}: {
-  outlook: Outlook;
-  place: Place;
-  risk: PlaceRisk;
-}): ReactNode {
-  const wording = useWording();
-  const nowMs = useNow(MINUTE_MS);
-  const { title, meaning, intensity, figure } = describeRisk(outlook, place, nowMs, wording);
-  const { banner, onBanner } = nowMs < outlook.validToMs ? bannerColors(outlook, risk) : PLAIN;
+export function RiskBanner({ outlook, risk, description }: Props): ReactNode {
+  const { title, meaning, intensity, figure } = description;
+  const { banner, onBanner } = risk ? bannerColors(outlook, risk) : PLAIN;
   return (
     <Row
       testID="outlook-risk"

@@ -1,10 +1,10 @@
 import type { Wording } from '../i18n/wording';
 import type { Locality } from '../places/place';
 import { KM_PER_MILE, KMH_PER_MS } from '../units/units';
-import { RISK_CATEGORIES, type Intensity, type Outlook } from './outlook';
+import { hasExpired, RISK_CATEGORIES, skipsTonight, type Intensity, type Outlook } from './outlook';
 import { riskAt, type PlaceRisk } from './riskAt';
 
-interface RiskDescription {
+export interface RiskDescription {
   /** "Enhanced risk" */
   title: string;
   /** "Numerous severe storms possible near Moore" */
@@ -61,7 +61,7 @@ export function describeRisk(
   wording: Wording,
 ): RiskDescription {
   const { t } = wording;
-  if (nowMs >= outlook.validToMs) {
+  if (hasExpired(outlook, nowMs)) {
     const meaning = t('outlooks:expired.meaning', { place: place.name });
     return { title: t('outlooks:expired.title'), meaning, figure: null };
   }
@@ -69,4 +69,18 @@ export function describeRisk(
   return outlook.layer === 'categorical'
     ? describeCategory(risk, place.name, wording)
     : describeChance(outlook.layer, risk, place.name, wording);
+}
+
+/** A line for a map that could be misread without it. */
+export function caveatOf(
+  outlook: Outlook,
+  timeZone: string,
+  nowMs: number,
+  { t, format }: Wording,
+): string | null {
+  if (outlook.layer === 'anySevere') return t('outlooks:dayThree');
+  if (skipsTonight(outlook, nowMs)) {
+    return t('outlooks:startsLater', { time: format.time(outlook.validFromMs, timeZone) });
+  }
+  return outlook.areas.length === 0 ? t('outlooks:noAreas') : null;
 }

@@ -1,4 +1,5 @@
 import type { Polygon } from '../geo/point';
+import { stormDayStartMs } from './stormDay';
 
 export const OUTLOOK_DAYS = [1, 2, 3] as const;
 export const OUTLOOK_LAYERS = ['categorical', 'tornado', 'wind', 'hail'] as const;
@@ -37,6 +38,13 @@ export interface Outlook extends OutlookProduct, ValidPeriod {
   issuedAtMs: number;
   /** Lowest level first, intensity areas last. Empty where no area reaches the lowest level. */
   areas: OutlookArea[];
+}
+
+export const hasExpired = ({ validToMs }: ValidPeriod, nowMs: number): boolean => nowMs >= validToMs;
+
+/** From about 06 UTC, Day 1 describes the day that starts at 12. */
+export function skipsTonight({ day, validFromMs }: Outlook, nowMs: number): boolean {
+  return day === 1 && stormDayStartMs(validFromMs) > nowMs;
 }
 
 /** Day 3 has no map for each hazard, only one for all of them together. */

@@ -16,6 +16,8 @@ export const outlooks = {
   },
   mapLabel: 'Day {{day}} outlook map: {{layer}}',
   dayThree: 'Day 3 has no separate tornado, wind or hail outlook, so this map shows all three together.',
+  startsLater: 'This outlook starts at {{time}}. It does not cover storms before then.',
+  noAreas: 'This map has no risk area anywhere in the country.',
   issued: 'Issued {{time}}',
   valid: 'Valid {{from}} to {{to}}',
   expired: { title: 'Outlook expired', meaning: 'The current risk for {{place}} is not known' },

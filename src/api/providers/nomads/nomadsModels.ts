@@ -25,9 +25,6 @@ export interface NomadsModel {
 /** The 500 mb level is a little under 6 km up. */
 const SHEAR06_PER_SHEAR_TO_500MB = 1.06;
 
-const VARIABLES = ['CAPE', 'CIN', 'HLCY', 'TMP', 'DPT', 'REFC'];
-const LEVELS = ['90-0_mb_above_ground', '2_m_above_ground', 'entire_atmosphere'];
-
 export const NOMADS_MODELS: Record<NomadsModelName, NomadsModel> = {
   hrrr: {
     address: 'https://nomads.ncep.noaa.gov/cgi-bin/filter_hrrr_2d.pl',
@@ -38,8 +35,15 @@ export const NOMADS_MODELS: Record<NomadsModelName, NomadsModel> = {
       dir: `/hrrr.${day}/conus`,
       file: `hrrr.t${hour}z.wrfsfcf${lead.padStart(2, '0')}.grib2`,
     }),
-    variables: [...VARIABLES, 'VUCSH', 'VVCSH', 'MXUPHL'],
-    levels: [...LEVELS, '1000-0_m_above_ground', '0-6000_m_above_ground', '5000-2000_m_above_ground'],
+    variables: ['CAPE', 'CIN', 'HLCY', 'VUCSH', 'VVCSH', 'TMP', 'DPT', 'REFC', 'MXUPHL'],
+    levels: [
+      '90-0_mb_above_ground',
+      '1000-0_m_above_ground',
+      '0-6000_m_above_ground',
+      '2_m_above_ground',
+      'entire_atmosphere',
+      '5000-2000_m_above_ground',
+    ],
     reach: { lat: 0.25, lon: 0.35 },
     hasUpdraftHelicity: true,
     winds: cell => ({ shear06Ms: Math.hypot(cell('shearU'), cell('shearV')), srh01: cell('helicity1Km') }),
@@ -53,8 +57,15 @@ export const NOMADS_MODELS: Record<NomadsModelName, NomadsModel> = {
       dir: `/gfs.${day}/${hour}/atmos`,
       file: `gfs.t${hour}z.pgrb2.0p25.f${lead.padStart(3, '0')}`,
     }),
-    variables: [...VARIABLES, 'UGRD', 'VGRD'],
-    levels: [...LEVELS, '3000-0_m_above_ground', '500_mb', '10_m_above_ground'],
+    variables: ['CAPE', 'CIN', 'HLCY', 'UGRD', 'VGRD', 'TMP', 'DPT', 'REFC'],
+    levels: [
+      '90-0_mb_above_ground',
+      '3000-0_m_above_ground',
+      '500_mb',
+      '10_m_above_ground',
+      '2_m_above_ground',
+      'entire_atmosphere',
+    ],
     reach: { lat: 0.4, lon: 0.4 },
     hasUpdraftHelicity: false,
     winds: cell => ({

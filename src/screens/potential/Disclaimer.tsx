@@ -17,8 +17,9 @@ export function Disclaimer(): ReactNode {
       <Row gap="md" style={styles.content}>
         <Icon name="shield-alert-outline" size={22} />
         <Fill>
+          <Text variant="footnote">{t('potential:disclaimer')}</Text>
           <Text variant="footnote" color="textSecondary">
-            <Text variant="footnote">{t('potential:disclaimer')}</Text> {t('potential:followOfficial')}
+            {t('potential:followOfficial')}
           </Text>
         </Fill>
       </Row>

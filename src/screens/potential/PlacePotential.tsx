@@ -19,6 +19,7 @@ export function PlacePotential({ place }: { place: Place }): ReactNode {
   const [isExplaining, setIsExplaining] = useState(false);
   const updated =
     potential && t('potential:updated', { time: format.zonedTime(potential.computedAtMs, place.timeZone) });
+  const notice = problem && <ReadingView {...problem} timeZone={place.timeZone} />;
   return (
     <>
       <ScreenHeader title={t('potential:title')} subtitle={joinFacts(placeLabel(place), updated)}>
@@ -31,8 +32,11 @@ export function PlacePotential({ place }: { place: Place }): ReactNode {
       <ScrollColumn onRefresh={refresh}>
         <PlaceNotice />
         <AlertBanner place={place} />
-        {problem && <ReadingView {...problem} timeZone={place.timeZone} />}
-        {potential ? <ScoreDetails potential={potential} place={place} /> : !problem && <Loading />}
+        {potential ? (
+          <ScoreDetails potential={potential} place={place} notice={notice} />
+        ) : (
+          (notice ?? <Loading />)
+        )}
       </ScrollColumn>
       {isExplaining && <AboutSheet onClose={() => setIsExplaining(false)} />}
     </>

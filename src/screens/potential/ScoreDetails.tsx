@@ -13,8 +13,15 @@ import { HourChart } from './HourChart';
 import { IngredientRow } from './IngredientRow';
 import { ScoreHeadline } from './ScoreHeadline';
 
+interface Props {
+  potential: PotentialScore;
+  place: Place;
+  /** Names a source that failed. It goes under the chart, so that the score stays in view. */
+  notice: ReactNode;
+}
+
 /** One hour's score and its reasons: the current hour, until a bar is pressed. */
-export function ScoreDetails({ potential, place }: { potential: PotentialScore; place: Place }): ReactNode {
+export function ScoreDetails({ potential, place, notice }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const { timeZone } = place;
@@ -32,6 +39,7 @@ export function ScoreDetails({ potential, place }: { potential: PotentialScore; 
       )}
       <HourChart potential={potential} shownMs={hour.startMs} onChoose={setChosenMs} timeZone={timeZone} />
       {hour.floor && <FloorNotice floor={hour.floor} place={place} />}
+      {notice}
       {hour.run && (
         <>
           <ListCard>

@@ -78,6 +78,14 @@ test('the score comes back after the clock is set back into the hour before', as
   expect(score()).toBe(1);
 });
 
+test('hours into an outage, the card on Home gives the time of its score', async () => {
+  const { http, wait } = await open('home');
+  expect(screen.getByTestId('potential-card')).not.toHaveTextContent(/updated/);
+  http.isOffline = true;
+  await wait(2 * HOUR_MS);
+  expect(screen.getByTestId('potential-card')).toHaveTextContent(/updated 4:20 pm/);
+});
+
 test('a cached outlook is checked whenever its screen opens, and stays up offline', async () => {
   const { http, openLink, wait } = await open('outlooks');
   expect(screen.getByTestId('outlook-risk')).toHaveTextContent(/No risk area/);

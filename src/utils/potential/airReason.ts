@@ -1,7 +1,7 @@
-import { airFactors, type AirFactors, type AirIngredient } from './airIngredients';
+import { airFactors, airSubScores, type AirFactors, type AirIngredient } from './airIngredients';
 import type { Air } from './environment';
 
-/** A factor from here up is not what holds a sub-score down. */
+/** A sub-score or a factor from here up needs no excuse. */
 const AMPLE = 0.6;
 
 type Factor = keyof AirFactors;
@@ -25,9 +25,12 @@ interface AirReason {
 
 /** Why a sub-score is no higher. A large value can sit beside a small sub-score, which needs explaining. */
 export function airReason(ingredient: AirIngredient, air: Air): AirReason {
+  if ((airSubScores(air)[ingredient] ?? 0) >= AMPLE) return { weakness: null, limit: null };
   const factors = airFactors(air);
-  const weakest = <Name extends Factor>(names: readonly Name[], under: number): Name | null =>
-    names.filter(name => factors[name] < under).sort((a, b) => factors[a] - factors[b])[0] ?? null;
-  const weakness = weakest(FACTORS[ingredient].own, AMPLE);
-  return { weakness, limit: weakest(FACTORS[ingredient].others, weakness ? factors[weakness] : AMPLE) };
+  const weakest = <Name extends Factor>(names: readonly Name[]): Name =>
+    names.reduce((least, name) => (factors[name] < factors[least] ? name : least));
+  const own = weakest(FACTORS[ingredient].own);
+  const other = weakest(FACTORS[ingredient].others);
+  if (factors[own] <= factors[other]) return { weakness: own, limit: null };
+  return { weakness: factors[own] < AMPLE ? own : null, limit: other };
 }

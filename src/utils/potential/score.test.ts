@@ -115,6 +115,7 @@ test('a score that dips and then climbs is rising', () => {
 
 test.each([
   ['shear', {}, 'Winds turn with height, so storms can rotate.'],
+  ['shear', { shear06Ms: 16, srh01: 150, mlcin: -155 }, /but a warm layer aloft/],
   ['shear', { mlcape: 0 }, /but there is little or no fuel/],
   ['shear', { dewpointC: -6 }, /but air at the ground is too cold/],
   ['instability', { mlcin: -300 }, /strong updrafts, but a warm layer aloft is capping/],

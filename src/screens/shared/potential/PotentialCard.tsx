@@ -58,7 +58,6 @@ export function PotentialCard({ place }: { place: Place }): ReactNode {
   const { potential, problem } = usePotential(place);
   const { timeZone } = place;
   if (problem && !potential) return <ReadingView {...problem} timeZone={timeZone} look="sky" />;
-  const state = problem?.reading.state;
   return (
     <Card
       look="sky"
@@ -72,9 +71,9 @@ export function PotentialCard({ place }: { place: Place }): ReactNode {
             {t('potential:title')}
           </Text>
         </Fill>
-        {state?.status === 'stale' && (
+        {problem && potential && (
           <Text variant="caption" color="textSecondary">
-            {t('potential:updated', { time: format.time(state.fetchedAtMs, timeZone) })}
+            {t('potential:updated', { time: format.time(potential.computedAtMs, timeZone) })}
           </Text>
         )}
         <Icon name="chevron-right" size={18} />

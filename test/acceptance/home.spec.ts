@@ -43,6 +43,7 @@ test('units change everywhere, and Clear cache keeps them and the place', async 
 
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: '°C' }).click();
+  await page.getByRole('button', { name: 'km/h' }).click();
   await expect.poll(async () => Math.abs((await degrees()) - (fahrenheit - 32) / 1.8)).toBeLessThan(1);
 
   await page.goto('/settings?scenario=offline');

@@ -13,6 +13,7 @@ import { AlertTitle } from '../shared/alerts/AlertTitle';
 import { StormMapLink } from '../shared/alerts/StormMapLink';
 import { WarningOverview } from '../shared/alerts/WarningOverview';
 import { Card } from '../shared/components/Card';
+import { ErrorBoundary } from '../shared/components/ErrorBoundary';
 import { Notice } from '../shared/components/Notice';
 import { SafetyNotice } from '../shared/components/SafetyNotice';
 import { useWording } from '../shared/hooks/useWording';
@@ -58,7 +59,9 @@ export function AlertBody({ alert, place, isOwn }: Props): ReactNode {
       <TextSection title={t('alerts:detail.instruction')} lead={advice} paragraphs={moreAdvice} />
       {isActive && alert.polygon && (
         <>
-          <AlertMap alert={alert} polygon={alert.polygon} place={place} />
+          <ErrorBoundary fallback={() => null}>
+            <AlertMap alert={alert} polygon={alert.polygon} place={place} />
+          </ErrorBoundary>
           <StormMapLink />
         </>
       )}

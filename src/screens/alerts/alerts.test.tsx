@@ -162,6 +162,16 @@ test('Home keeps the present weather when only its forecast fails, and a retry b
   expect(screen.getAllByTestId('forecast-hour')).toHaveLength(24);
 });
 
+test('an unreadable tornado archive leaves the warning on Home', async () => {
+  const report = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const assets = { read: async () => 'damaged' };
+  await renderApp({ place: moore, scenario: 'severe', assets });
+  await settle();
+  expect(await screen.findByText('Tornado history could not be shown')).toBeOnTheScreen();
+  expect(screen.getByTestId('alert-banner')).toHaveTextContent(/Tornado Warning/);
+  report.mockRestore();
+});
+
 test('a link to an alert that cannot be checked does not say that it is over', async () => {
   await renderApp({ path: 'alerts/warning', place: moore, scenario: 'offline' });
   await settle();

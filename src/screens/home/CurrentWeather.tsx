@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReadingState } from '../../utils/time/reading';
 import type { WeatherSnapshot } from '../../utils/weather/weatherSnapshot';
 import { deferred } from '../shared/components/deferred';
+import { ErrorBoundary } from '../shared/components/ErrorBoundary';
 import { Fill } from '../shared/components/Fill';
 import { Loading } from '../shared/components/Loading';
 import { Row } from '../shared/components/Row';
@@ -48,7 +49,9 @@ export function CurrentWeather({ state, timeZone }: Props): ReactNode {
         {hasOrb && (
           <View style={styles.orbColumn}>
             <View style={styles.orb}>
-              <Orb condition={symbol} isNight={isNight} />
+              <ErrorBoundary fallback={() => null}>
+                <Orb condition={symbol} isNight={isNight} />
+              </ErrorBoundary>
             </View>
           </View>
         )}

@@ -20,6 +20,7 @@ import { usePotential } from '../shared/potential/usePotential';
 import { SkyScreen } from '../shared/sky/SkyScreen';
 import { spacing } from '../shared/theme/theme';
 import { useWeather } from '../shared/weather/useWeather';
+import { CardBoundary } from './CardBoundary';
 import { CurrentWeather } from './CurrentWeather';
 import { HourlyCard } from './HourlyCard';
 
@@ -57,9 +58,13 @@ export function PlaceHome({ place }: { place: Place }): ReactNode {
           />
         )}
         <HourlyCard reading={reading} place={place} />
-        <PotentialCard place={place} />
+        <CardBoundary card="potential">
+          <PotentialCard place={place} />
+        </CardBoundary>
         <StormMapLink look="sky" />
-        {reading.state.status !== 'loading' && <HistoryCard place={place} />}
+        <CardBoundary card="history">
+          {reading.state.status !== 'loading' && <HistoryCard place={place} />}
+        </CardBoundary>
         {place.country === 'CA' && <AgencyCredit agency="CA" color="textOnSky" />}
       </ScrollColumn>
     </SkyScreen>

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { deferred } from '../components/deferred';
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Screen } from '../components/Screen';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import type { SkyLook } from './skyGradient';
@@ -18,10 +19,10 @@ export function SkyScreen({ sky, children }: PropsWithChildren<{ sky: SkyLook | 
       {useIsFocused() && <StatusBar barStyle="light-content" />}
       <Screen
         backdrop={
-          <>
+          <ErrorBoundary fallback={() => null}>
             <Gradient colors={UNKNOWN_SKY} />
             {sky && <Sky {...sky} />}
-          </>
+          </ErrorBoundary>
         }
       >
         {children}

@@ -8,6 +8,10 @@ export const home = {
     allOutbreaks: 'See all',
   },
   weatherFailed: 'Weather not updated',
+  broken: {
+    potential: 'Tornado potential could not be shown',
+    history: 'Tornado history could not be shown',
+  },
   noValue: '–',
   noTemperature: 'Temperature not reported',
   wind: 'Wind {{wind}}',

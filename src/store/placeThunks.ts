@@ -1,4 +1,8 @@
+import { alertsFeed } from '../api/feeds/alertsFeed';
 import { readAlerts } from '../api/feeds/readAlerts';
+import { isInForce } from '../utils/alerts/alert';
+import { isTornadoWarning } from '../utils/alerts/alertKind';
+import { isInsideArea } from '../utils/geo/area';
 import { distanceKm } from '../utils/geo/distance';
 import { roundPoint, type Point } from '../utils/geo/point';
 import { createPlace } from '../utils/places/createPlace';
@@ -12,7 +16,6 @@ import type { AppThunk } from './thunk';
 const FIX_DECIMALS = 3;
 /** Less than this is the jitter of a location fix. */
 const SAME_SPOT_KM = 0.2;
-/** A shorter move waits until the alerts of the new spot are on hand. */
 const SHORT_MOVE_KM = 5;
 
 /** Null when the device cannot be placed, with the reason left in the store. */
@@ -39,6 +42,17 @@ export const chooseCurrentLocation = (): AppThunk<Promise<boolean>> => async (di
   return true;
 };
 
+/** True if the alerts of one spot still matter at the next: it is close, or under the same tornado warning. */
+const sharesAlerts =
+  (before: Place, next: Place): AppThunk<Promise<boolean>> =>
+  async (_dispatch, _getState, { feeds, clock }) => {
+    if (distanceKm(before, next) < SHORT_MOVE_KM) return true;
+    const messages = (await feeds.peek(alertsFeed, before))?.value.messages ?? [];
+    return messages
+      .filter(message => isTornadoWarning(message) && isInForce(message, clock.nowMs()))
+      .some(({ polygon }) => polygon !== null && isInsideArea(next, polygon));
+  };
+
 /** Moves the current-location place to where the device is now. */
 export const followDevice =
   (): AppThunk<Promise<void>> =>
@@ -46,10 +60,10 @@ export const followDevice =
     const place = await dispatch(findDevice({ mayAsk: false }));
     if (place === null) return;
     const before = getState().places.byId[place.id];
-    const movedKm = before === undefined ? Infinity : distanceKm(before, place);
-    if (movedKm < SAME_SPOT_KM) return;
+    if (before && distanceKm(before, place) < SAME_SPOT_KM) return;
     // A run to a shelter with no signal must not take the warning off the screen.
-    if (movedKm < SHORT_MOVE_KM && (await readAlerts(feeds, place)).own.status !== 'fresh') return;
+    const mustCheckFirst = before && (await dispatch(sharesAlerts(before, place)));
+    if (mustCheckFirst && (await readAlerts(feeds, place)).own.status !== 'fresh') return;
     dispatch(deviceMoved(place));
   };
 

@@ -1,5 +1,7 @@
 import { openTestStore } from '../../test/fakes/openTestStore';
+import { boxEastOf, collection, NWS_POINT, nwsAlert } from '../../test/fixtures/alerts';
 import { joplin, moore, toronto } from '../../test/fixtures/places';
+import { alertsFeed } from '../api/feeds/alertsFeed';
 import { createPlace } from '../utils/places/createPlace';
 import { selectActivePlace, selectRecentPlaces, selectSavedPlaces, selectShownPlace } from './placeSelectors';
 import {
@@ -93,4 +95,21 @@ test('a short move keeps the old spot, and so its alerts, until the new one can 
   http.reply('/alerts/active', { features: [] });
   await dispatch(followDevice());
   expect(selectActivePlace(getState()).lat).toBe(35.35);
+});
+
+test('a drive with no signal keeps a tornado warning until it leaves the warned area', async () => {
+  const location = { current: jest.fn(async () => fixAt(moore)) };
+  const { dispatch, getState, http, feeds } = await openTestStore({ location });
+  await dispatch(chooseCurrentLocation());
+  http.reply(NWS_POINT, collection(nwsAlert({ geometry: boxEastOf(moore, -10) })));
+  await feeds.read(alertsFeed, selectActivePlace(getState()));
+  http.isOffline = true;
+
+  async function driveTo(lat) {
+    location.current.mockResolvedValue(fixAt({ ...moore, lat }));
+    await dispatch(followDevice());
+    return selectActivePlace(getState()).lat;
+  }
+
+  expect([await driveTo(35.6), await driveTo(36.2)]).toEqual([moore.lat, 36.2]);
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { HistoricWarning } from '../../../utils/replay/historicWarning';
 import { warningLevel } from '../../../utils/replay/warnings/warningLevel';
+import { fetchedOf } from '../../../utils/time/reading';
 import { Fill } from '../../shared/components/Fill';
 import { Icon } from '../../shared/components/Icon';
 import { Touchable } from '../../shared/components/Touchable';
@@ -18,13 +19,6 @@ interface Props {
   timeZone: string;
   onOpen: (warningId: string) => void;
 }
-
-const REASONS = {
-  loading: 'replay:warnings.loading',
-  fresh: 'replay:warnings.noneOver',
-  stale: 'replay:warnings.noneOver',
-  failed: 'warnings:notOnRecord.title',
-} as const;
 
 function WhyNone({ reading: { state, isChecking, refresh } }: Pick<Props, 'reading'>): ReactNode {
   const { t } = useWording();
@@ -47,11 +41,14 @@ function WhyNone({ reading: { state, isChecking, refresh } }: Pick<Props, 'readi
       </Touchable>
     );
   }
+  const unread = state.status === 'failed' ? 'warnings:notOnRecord.title' : 'replay:warnings.loading';
   return (
     <View style={[styles.banner, styles.quiet]}>
       <Icon name="history" size={20} />
       <Fill>
-        <CompactText variant="footnote">{t(REASONS[state.status])}</CompactText>
+        <CompactText variant="footnote">
+          {t(fetchedOf(state) ? 'replay:warnings.noneOver' : unread)}
+        </CompactText>
       </Fill>
     </View>
   );

@@ -122,6 +122,7 @@ describe('naming a point', () => {
     ['London', 51.5, -0.1],
     ['the North Pole', 90, 0],
     ['the open Atlantic', 35, -50],
+    ['the open Gulf, though inside the border outline,', 27, -90],
   ])('%s is in neither country', async (_name, lat, lon) => {
     expect(await cities.locate({ lat, lon })).toBeNull();
   });

@@ -11,8 +11,9 @@ import { COUNTRIES, type City, type Country, type Locality } from '../../utils/p
 import type { Assets } from '../ports';
 import { openFolder } from './openFolder';
 
-/** The last reaches a town from the top of the Arctic. */
-const LOCATE_RADII_KM = [20, 80, 300, 1500];
+/** In Canada and Alaska they reach a town from the top of the Arctic. Elsewhere only open sea lies beyond them. */
+const LOCATE_RADII_KM = { north: [20, 80, 300, 1500], south: [20, 80, 150] };
+const SOUTH_OF_ALASKA_LAT = 50;
 /** The border outline puts a few riverside towns on the wrong bank, so in a town's centre the table wins. */
 const TOWN_CENTRE_KM = 0.4;
 
@@ -70,7 +71,8 @@ export function createCities(assets: Assets): Cities {
     const country = COUNTRIES.find(code => isInsideArea(point, borders[code]));
     const centres = here.filter(town => !town.isNeighborhood);
     if (centres.length > 0 || country === undefined) return namePoint(point, centres);
-    for (const radiusKm of LOCATE_RADII_KM) {
+    const isNorth = country === 'CA' || point.lat > SOUTH_OF_ALASKA_LAT;
+    for (const radiusKm of LOCATE_RADII_KM[isNorth ? 'north' : 'south']) {
       const towns = (await around(point, radiusKm)).filter(town => town.country === country);
       if (towns.length > 0) return namePoint(point, towns);
     }

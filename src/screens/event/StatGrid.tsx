@@ -40,7 +40,7 @@ export function StatGrid({ event }: { event: TornadoRecord }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  cell: { width: '33.3%' },
+  cell: { width: '33.3%', justifyContent: 'flex-end' },
   tight: { fontSize: 21 },
   unknown: { lineHeight: tokens.type.stat.lineHeight },
 });

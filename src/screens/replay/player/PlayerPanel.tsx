@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Panel } from '../../shared/components/Panel';
-import { spacing } from '../../shared/theme/theme';
+import { readableColumn, spacing } from '../../shared/theme/theme';
 import { PlayControls } from './PlayControls';
 import { Readouts, type Figure } from './Readouts';
 import { Scrubber } from './Scrubber';
@@ -31,7 +31,7 @@ export function PlayerPanel({
 }: PropsWithChildren<Props>): ReactNode {
   const spokenValue = [clock, progress].map(({ value, unit }) => `${value} ${unit}`).join(', ');
   return (
-    <Panel>
+    <Panel style={styles.panel}>
       <View style={styles.content}>
         <Readouts clock={clock} progress={progress} />
         <Scrubber player={player} spokenValue={spokenValue} marks={children}>
@@ -44,5 +44,11 @@ export function PlayerPanel({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  panel: { maxWidth: '100%' },
+  content: {
+    ...readableColumn,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+  },
 });

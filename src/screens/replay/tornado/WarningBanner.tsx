@@ -66,7 +66,7 @@ export function WarningBanner({ reading, warning, timeZone, onOpen }: Props): Re
     <Touchable onPress={() => onOpen(warning.id)} style={[styles.banner, { backgroundColor: badge }]}>
       <Icon name="history" color={onBadge} size={20} />
       <Fill>
-        <CompactText variant="bodyStrong" color={onBadge} numberOfLines={1}>
+        <CompactText variant="bodyStrong" color={onBadge}>
           {t(`warnings:level.${level}`)}
         </CompactText>
         <CompactText color={onBadge}>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
+import { Tag } from '../components/Tag';
 import { useWording } from '../hooks/useWording';
-import { readableColumn, spacing, useTheme } from '../theme/theme';
+import { readableColumn, spacing } from '../theme/theme';
 import type { PageLife } from './pageLife';
 
 interface Props {
@@ -14,9 +15,13 @@ interface Props {
 /** Stands where the map would be, so that the view is never just blank. */
 export function MapPlaceholder({ phase, onRetry }: Props): ReactNode {
   const { t } = useWording();
-  const { colors } = useTheme();
+  // A spinner would have the screen composited on every frame, just when the page needs the GPU.
   if (phase === 'starting' || phase === 'lost')
-    return <ActivityIndicator aria-label={t('map:loading')} color={colors.outline} />;
+    return (
+      <View accessible role="progressbar" aria-label={t('map:loading')} style={styles.loading}>
+        <Tag icon="map-outline" label={t('map:loading')} fill="floating" ink="textSecondary" />
+      </View>
+    );
   return (
     <View role="alert" style={styles.problem}>
       <Notice icon="map-marker-off-outline" title={t('map:unavailable')} detail={t(`map:problem.${phase}`)}>
@@ -26,4 +31,7 @@ export function MapPlaceholder({ phase, onRetry }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ problem: { ...readableColumn, paddingHorizontal: spacing.gutter } });
+const styles = StyleSheet.create({
+  loading: { alignSelf: 'center', pointerEvents: 'none' },
+  problem: { ...readableColumn, paddingHorizontal: spacing.gutter },
+});

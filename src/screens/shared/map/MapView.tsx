@@ -20,7 +20,7 @@ interface Props extends MapScene {
   buttons?: MapButton[];
   /** A small map in a scrolling page takes no gestures. */
   isStill?: boolean;
-  /** The scene is on screen. It is called again if the page has had to restart. */
+  /** The scene is on screen, or never can be. It is called again if the page has had to restart. */
   onReady?: () => void;
   onPress?: (press: MapPress) => void;
   onLongPress?: (point: Point) => void;
@@ -68,8 +68,9 @@ export function MapView({
       case 'ready':
         return receive({ type: 'tileStatus', status: {} });
       case 'drawn':
+      case 'noWebGl':
         onReady?.();
-        return report('drawn');
+        return report(message.type);
       default:
         return report(message.type);
     }

@@ -1,7 +1,7 @@
-import { setWorkerUrl, type MapLibreMap } from 'maplibre-gl';
+import { prewarm, setWorkerUrl, type MapLibreMap } from 'maplibre-gl';
 import type { AppMessage, PageInput } from '../protocol';
 import { addAreas } from './areas';
-import { addBundledMap } from './basemap/bundledMap';
+import { addBundledMap, preloadOutline } from './basemap/bundledMap';
 import { addGrid } from './basemap/grid';
 import { addImagery } from './basemap/imagery';
 import { addLabels } from './basemap/labels';
@@ -70,7 +70,10 @@ async function serve(map: MapLibreMap): Promise<void> {
   });
   // Without this, the WebGL context lives on until the page is collected.
   window.addEventListener('pagehide', () => map.remove());
-  await Promise.all([map.once('style.load'), ...Array.from(document.fonts, face => face.load())]);
+  await Promise.all([
+    map.once('style.load').then(() => preloadOutline(map)),
+    ...Array.from(document.fonts, face => face.load()),
+  ]);
 
   let stage: Stage | undefined;
   listenToApp(life.signal, message => {
@@ -83,6 +86,8 @@ async function serve(map: MapLibreMap): Promise<void> {
 
 // The suffix makes MapLibre start a classic worker, the only kind that every host allows from a blob.
 setWorkerUrl(`${URL.createObjectURL(new Blob([embeddedText('worker')], { type: 'text/javascript' }))}#.cjs`);
+// The worker then starts while this thread waits for its WebGL context.
+prewarm();
 
 export const map = createMap();
 

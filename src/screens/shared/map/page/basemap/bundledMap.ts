@@ -1,4 +1,4 @@
-import type { GeoJSONSourceSpecification } from 'maplibre-gl';
+import type { GeoJSONSource, GeoJSONSourceSpecification, MapLibreMap } from 'maplibre-gl';
 import { decodeLine, type BasemapShapes } from '../../basemapFormat';
 import { createDrawing } from '../drawing';
 import { embeddedText } from '../embeddedText';
@@ -21,19 +21,23 @@ function shapesSource(text: string): GeoJSONSourceSpecification {
   return geoJson(features, { maxzoom: 10, buffer: 8 });
 }
 
+/** Lets the worker cut the outline while the app is still being asked for its scene. */
+export function preloadOutline(map: MapLibreMap): void {
+  map.addSource('basemap', shapesSource(embeddedText('outline')));
+}
+
 /** Starts from the page's own coarse outline, and takes up the detailed shapes once they would show. */
 export function addBundledMap({ map, state, watch }: Stage): void {
   const draw = createDrawing(map);
-  const outline = shapesSource(embeddedText('outline'));
-  let detail: GeoJSONSourceSpecification | undefined;
+  let hasDetail = false;
 
-  function redraw(): void {
-    if (state.basemap && map.getZoom() >= DETAIL_ZOOM) detail ??= shapesSource(state.basemap.detail);
-    draw({ sources: { basemap: detail ?? outline }, layers: bundledLayers(state) });
+  function addDetail(): void {
+    if (hasDetail || !state.basemap || map.getZoom() < DETAIL_ZOOM) return;
+    hasDetail = true;
+    void map.getSource<GeoJSONSource>('basemap')?.setData(shapesSource(state.basemap.detail).data);
   }
 
-  watch([...GROUND_PARTS, 'basemap'], redraw);
-  map.on('zoomend', () => {
-    if (state.basemap && !detail) redraw();
-  });
+  watch(GROUND_PARTS, () => draw({ sources: {}, layers: bundledLayers(state) }));
+  watch(['basemap'], addDetail);
+  map.on('zoomend', addDetail);
 }

@@ -1,6 +1,6 @@
 import type { CustomLayerInterface } from 'maplibre-gl';
 import {
-  createBufferInfoFromArrays,
+  createAttribsFromArrays,
   createProgramInfo,
   drawBufferInfo,
   setBuffersAndAttributes,
@@ -25,7 +25,9 @@ function upload(gl: WebGL2RenderingContext, { level, paths }: TrackGroup): Batch
   const legs = legsOf(paths);
   return LEG_KINDS.filter(kind => legs[kind].length > 0).map(kind => {
     const leg = { numComponents: NUMBERS_PER_LEG, data: verticesOf(legs[kind]) };
-    return { level, kind, buffers: createBufferInfoFromArrays(gl, { leg }) };
+    // Left to count the vertices itself, twgl would wait for the GPU.
+    const numElements = leg.data.length / NUMBERS_PER_LEG;
+    return { level, kind, buffers: { numElements, attribs: createAttribsFromArrays(gl, { leg }) } };
   });
 }
 

@@ -6,7 +6,7 @@ export const LEG_KINDS = ['touchdown', 'first', 'joined'] as const;
 export type LegKind = (typeof LEG_KINDS)[number];
 
 export const NUMBERS_PER_LEG = 4;
-const VERTICES_PER_LEG = 6;
+const VERTICES_PER_LEG = 3;
 
 /** The Mercator positions of both ends of each leg, one leg after another. */
 export function legsOf(paths: string[]): Record<LegKind, number[]> {

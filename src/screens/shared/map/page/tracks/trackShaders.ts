@@ -3,7 +3,7 @@ precision highp float;
 uniform float radiusPx, pixelRatio;
 `;
 
-/** `leg` holds the Mercator positions of both ends. Its six vertices become the two triangles of a box around it. */
+/** `leg` holds the Mercator positions of both ends. One triangle covers it, which is half the work of a box. */
 const VERTEX = /* glsl */ `${HEADER}
 uniform mat4 matrix;
 uniform vec2 centre;
@@ -16,10 +16,10 @@ void main() {
   vec2 legPx = (leg.zw - leg.xy) * worldPx;
   lengthPx = length(legPx);
   vec2 along = lengthPx == 0.0 ? vec2(1.0, 0.0) : legPx / lengthPx;
-  int vertex = gl_VertexID % 6;
-  int corner = vertex < 3 ? vertex : vertex - 2;
+  int corner = gl_VertexID % 3;
   float marginPx = radiusPx + 0.5 / pixelRatio;
-  offsetPx = vec2(corner < 2 ? -marginPx : lengthPx + marginPx, (corner & 1) == 0 ? -marginPx : marginPx);
+  vec2 boxPx = vec2(lengthPx, 0.0) + 2.0 * marginPx;
+  offsetPx = 2.0 * boxPx * vec2(corner == 1, corner == 2) - marginPx;
   gl_Position = matrix * vec4(leg.xy - centre + mat2(along, -along.y, along.x) * offsetPx / worldPx, 0.0, 1.0);
 }`;
 

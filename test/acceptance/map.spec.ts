@@ -35,6 +35,22 @@ test('every match is drawn', async ({ page }) => {
   expect(touchdowns.filter((_, index) => drawn[index] === bare[index])).toEqual([]);
 });
 
+test('the map starts during a wide search, and is loading until it has the tracks', async ({ page }) => {
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  await page.route('**/built/archive/**', route => released.then(() => route.continue()));
+  await page.goto('/explorer?radius=all&from=2011-04-27&to=2011-04-27');
+  const canvas = page.frameLocator('iframe').locator('canvas');
+
+  await expect
+    .poll(() => canvas.evaluate(() => mapPage.map.getLayer('land-fill') && mapPage.map.loaded()))
+    .toBe(true);
+  await expect(page.getByText('Loading the map')).toBeVisible();
+
+  release();
+  await mapFrame(page);
+});
+
 test('a track far shorter than a pixel shows, and a strong one lies over a weak one', async ({ page }) => {
   const spot = [-99, 38.5];
   const paths = [encodePath([spot, [-98.999, 38.5]])];

@@ -65,6 +65,7 @@ describe('the map', () => {
     await waitUntilDrawn(map);
     fireEvent.press(screen.getByLabelText('Map style'));
     fireEvent.press(await screen.findByText('Hybrid', {}, { timeout: 30_000 }));
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
     await map.say({ type: 'tileStatus', status: all([ONLINE_TILES.imagery[1].address], 'failed') });
     expect(screen.queryByText('Needs connection')).toBeNull();

@@ -10,6 +10,7 @@ type Box = [left: number, top: number, right: number, bottom: number];
 
 const SCALE_AND_CREDITS = { width: 170, height: 42 };
 const CONNECTION_TAG = { width: 180, height: 38 };
+const EDGE_PX = 6;
 const AT_REST_MS = 200;
 
 function coveredBoxes(state: PageState): Box[] {
@@ -23,8 +24,8 @@ function coveredBoxes(state: PageState): Box[] {
     [0, bottom - SCALE_AND_CREDITS.height, SCALE_AND_CREDITS.width, bottom],
     [width - buttonPx, bottom - state.buttonCount * buttonPx, width, bottom],
     // The two sides, which would cut a name short.
-    [0, 0, 0, height],
-    [width, 0, width, height],
+    [-EDGE_PX, 0, EDGE_PX, height],
+    [width - EDGE_PX, 0, width + EDGE_PX, height],
   ];
   if (needsConnection(state, state.tileStatus))
     boxes.push([0, top, CONNECTION_TAG.width, top + CONNECTION_TAG.height]);

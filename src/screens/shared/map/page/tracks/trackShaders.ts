@@ -32,13 +32,14 @@ in float lengthPx;
 out vec4 pixel;
 
 float inkOfPenAt(float alongPx) {
-  return clamp((radiusPx - distance(offsetPx, vec2(alongPx, 0.0))) * pixelRatio + 0.5, 0.0, 1.0);
+  return opacity * clamp((radiusPx - distance(offsetPx, vec2(alongPx, 0.0))) * pixelRatio + 0.5, 0.0, 1.0);
 }
 
 void main() {
-  // The leg before has inked the joint, and a second coat would show as a bead.
-  float ink = inkOfPenAt(clamp(offsetPx.x, 0.0, lengthPx)) - (isJoined ? inkOfPenAt(0.0) : 0.0);
-  pixel = vec4(color, 1.0) * opacity * ink;
+  // The leg before has inked the joint, so this one only tops it up. A full second coat would show as a bead.
+  float laid = isJoined ? inkOfPenAt(0.0) : 0.0;
+  float wanted = inkOfPenAt(clamp(offsetPx.x, 0.0, lengthPx));
+  pixel = vec4(color, 1.0) * (laid < 1.0 ? (wanted - laid) / (1.0 - laid) : 0.0);
 }`;
 
 export const TRACK_SHADERS = [VERTEX, FRAGMENT];

@@ -1,7 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { ArchivePart } from '../../src/utils/tornadoes/archiveManifest';
-import { FIRST_YEAR } from '../../src/utils/tornadoes/coverage';
+import { FIRST_YEAR } from '../../src/utils/tornadoes/recordCoverage';
 import { MIRROR_OTHER_SURVEY_FILES, SURVEY_LAYERS } from './surveys/surveyFiles';
 
 export const MIRROR_FOLDERS = {

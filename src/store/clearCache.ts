@@ -1,5 +1,5 @@
 import { ALERT_KEY_PREFIX } from '../api/feeds/alertsFeed';
-import { removeAllDownloads } from './downloadThunks';
+import { removeAllDownloads } from './downloads/downloadThunks';
 import { storageFailed } from './storageProblemSlice';
 import type { AppThunk } from './thunk';
 

@@ -1,7 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { answerSlice } from './answerSlice';
-import { downloadsSlice } from './downloadsSlice';
-import { placesSlice } from './placesSlice';
+import { downloadsSlice } from './downloads/downloadsSlice';
+import { placesSlice } from './places/placesSlice';
 import { readingsSlice } from './readingsSlice';
 import { settingsSlice } from './settingsSlice';
 import { storageProblemSlice } from './storageProblemSlice';

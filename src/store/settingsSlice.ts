@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { unitsForRegion, type Units } from '../utils/units/units';
-import { placeChosen, placeDeleted } from './placeEvents';
+import { placeChosen, placeDeleted } from './places/placeEvents';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export const MAP_STYLES = ['standard', 'satellite', 'hybrid'] as const;

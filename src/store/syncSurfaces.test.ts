@@ -9,7 +9,7 @@ import { warningsAroundFeed, warningSearches } from '../api/feeds/warningsAround
 import { weatherFeed } from '../api/feeds/weatherFeed';
 import { MINUTE_MS } from '../utils/time/durations';
 import { checkFeed } from './checkFeed';
-import { deletePlace, savePlace } from './placeThunks';
+import { deletePlace, savePlace } from './places/placeThunks';
 import { checkEnded } from './readingsSlice';
 import { settingsChanged } from './settingsSlice';
 

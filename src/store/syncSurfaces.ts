@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shareReading } from '../api/glance/shareReading';
 import { writeSharedContext } from '../api/glance/sharedContext';
-import { selectActivePlace, selectSavedPlaces } from './placeSelectors';
+import { selectActivePlace, selectSavedPlaces } from './places/placeSelectors';
 import type { RootState } from './rootReducer';
 import type { ThunkServices, WatchedStore } from './thunk';
 

@@ -1,6 +1,6 @@
 import { builtAssets } from '../../scripts/assets/builtAssets';
 import { createArchive } from '../../src/api/bundled/archive';
-import { isNotableOnly } from '../../src/utils/tornadoes/coverage';
+import { isNotableOnly } from '../../src/utils/tornadoes/recordCoverage';
 import { detroit, moore } from '../fixtures/places';
 import { at, expect, test } from './app';
 import { drawnFeatures, pressMap } from './mapPage';

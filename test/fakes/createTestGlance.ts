@@ -3,7 +3,7 @@ import { builtAssets } from '../../scripts/assets/builtAssets';
 import { runBare } from '../../scripts/glance/runBare';
 import { hostOverPorts } from '../../src/api/glance/hostOverPorts';
 import { openStore } from '../../src/store/openStore';
-import { placeChosen } from '../../src/store/placeEvents';
+import { placeChosen } from '../../src/store/places/placeEvents';
 import { createTestSources } from './createTestSources';
 import { FakeClock } from './FakeClock';
 import { FakeHttp } from './FakeHttp';

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { FIRST_YEAR } from '../../../src/utils/tornadoes/coverage';
+import { FIRST_YEAR } from '../../../src/utils/tornadoes/recordCoverage';
 import { readSpc } from '../importers/spc';
 import { lastSpcYear, MIRROR_FOLDERS, nceiEditions } from '../mirror';
 import { NCEI_TORNADO, readSegments } from '../ncei/segment';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { HOUR_MS } from '../../../src/utils/time/durations';
-import { FIRST_YEAR } from '../../../src/utils/tornadoes/coverage';
+import { FIRST_YEAR } from '../../../src/utils/tornadoes/recordCoverage';
 
 const LAST_YEAR = 2099;
 

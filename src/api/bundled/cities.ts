@@ -37,11 +37,11 @@ export function createCities(assets: Assets): Cities {
   const readBorders = (): Promise<Borders> => json('borders');
 
   async function search(text: string): Promise<City[]> {
-    const readings = readCityQuery(text);
-    if (readings === null) return [];
-    const initial = readings.nameOnly.key.charAt(0);
+    const meanings = readCityQuery(text);
+    if (meanings === null) return [];
+    const initial = meanings.nameOnly.key.charAt(0);
     const [index, names] = await Promise.all([readIndex(), read(`names-${initial}`, String)]);
-    return searchNameIndex(names, readings).map(row => decodeCity(row, index.timeZones));
+    return searchNameIndex(names, meanings).map(row => decodeCity(row, index.timeZones));
   }
 
   async function rowsWithin(bounds: Bounds): Promise<City[]> {

@@ -12,7 +12,7 @@ import {
   type NwsGridCell,
 } from '../providers/nws/nwsWeather';
 import type { Feed, FeedContext } from './feed';
-import { lastKnown } from './lastKnown';
+import { lastValueOrThrow } from './valueOrThrow';
 
 const STATIONS_TRIED = 3;
 
@@ -56,7 +56,7 @@ async function observe(
 
 /** The forecast and the stations fail apart, and either is enough for the present weather. */
 async function loadUsWeather(point: Point, context: FeedContext): Promise<AgencyWeather> {
-  const cell = lastKnown(await context.feeds.read(gridCellFeed, point));
+  const cell = lastValueOrThrow(await context.feeds.read(gridCellFeed, point));
   const observing = observe(cell, context);
   const hours = await fetchNwsHours(context.transport, cell).catch(async (error: unknown) => {
     if ((await observing) === null) throw error;
@@ -66,7 +66,7 @@ async function loadUsWeather(point: Point, context: FeedContext): Promise<Agency
 }
 
 async function loadCanadianWeather(point: Point, { feeds, transport }: FeedContext): Promise<AgencyWeather> {
-  return fetchEcccWeather(transport, point, lastKnown(await feeds.read(sitesFeed, null)));
+  return fetchEcccWeather(transport, point, lastValueOrThrow(await feeds.read(sitesFeed, null)));
 }
 
 export const WEATHER_LOADERS: Record<

@@ -5,8 +5,8 @@ import { MINUTE_MS } from '../../utils/time/durations';
 import { fetchedOf } from '../../utils/time/reading';
 import { fetchOvernightOutlook } from '../providers/spc/outlookClient';
 import type { Feed, FeedContext } from './feed';
-import { freshValue } from './freshValue';
 import { OUTLOOK_LIFETIME, outlookFeed } from './outlookFeed';
+import { freshValueOrThrow } from './valueOrThrow';
 
 const overnightFeed: Feed<OutlookLayer, Outlook> = {
   ...OUTLOOK_LIFETIME,
@@ -15,7 +15,7 @@ const overnightFeed: Feed<OutlookLayer, Outlook> = {
 };
 
 async function dayOneIssues(layer: OutlookLayer, { feeds, clock }: FeedContext): Promise<Outlook[]> {
-  const latest = freshValue(await feeds.read(outlookFeed, { day: 1, layer }));
+  const latest = freshValueOrThrow(await feeds.read(outlookFeed, { day: 1, layer }));
   // An update that is out ahead of its time has already replaced the issue before it.
   if (!skipsTonight(latest, clock.nowMs())) return [{ ...latest, validFromMs: latest.issuedAtMs }];
   const overnight = fetchedOf(await feeds.read(overnightFeed, layer));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../store/hooks';
-import { selectShownPlace } from '../../store/placeSelectors';
+import { selectShownPlace } from '../../store/places/placeSelectors';
 import { placeLabel } from '../../utils/places/place';
 import type { StackProps } from '../navigation/routes';
 import { NoPlace } from '../shared/components/NoPlace';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../store/hooks';
-import { selectShownPlace } from '../../store/placeSelectors';
+import { selectShownPlace } from '../../store/places/placeSelectors';
 import { useAlerts } from '../shared/alerts/useAlerts';
 import { NoPlace } from '../shared/components/NoPlace';
 import { SafetyNotice } from '../shared/components/SafetyNotice';

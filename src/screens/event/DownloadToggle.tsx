@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { DownloadState } from '../../store/downloadsSlice';
-import { removeDownload, startDownload } from '../../store/downloadThunks';
+import type { DownloadState } from '../../store/downloads/downloadsSlice';
+import { removeDownload, startDownload } from '../../store/downloads/downloadThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { Translate } from '../../utils/i18n/createI18n';
 import type { TornadoEvent } from '../../utils/tornadoes/tornado';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { recordNotes } from '../../utils/tornadoes/coverage';
+import { recordNotes } from '../../utils/tornadoes/recordCoverage';
 import type { TornadoRecord } from '../../utils/tornadoes/tornado';
-import { tornadoTitle } from '../../utils/tornadoes/tornadoTitle';
+import { tornadoTitle } from '../../utils/tornadoes/tornadoWording';
 import { Fill } from '../shared/components/Fill';
 import { RatingBadge } from '../shared/components/RatingBadge';
 import { Row } from '../shared/components/Row';

@@ -9,7 +9,7 @@ import { Text } from '../shared/components/Text';
 import { useWording } from '../shared/hooks/useWording';
 import { DownloadToggle } from './DownloadToggle';
 import { EndPoints } from './EndPoints';
-import { OutbreakRow } from './OutbreakRow';
+import { OutbreakLink } from './OutbreakLink';
 
 const UNSURVEYED_TAG = { fill: 'surfaceRaised', ink: 'textSecondary' };
 const QUALITY_TAGS = {
@@ -38,7 +38,7 @@ export function RecordRows({ event }: { event: TornadoEvent }): ReactNode {
       <Divider />
       <DownloadToggle event={event} />
       <Divider />
-      {outbreakId !== null && <OutbreakRow outbreakId={outbreakId} />}
+      {outbreakId !== null && <OutbreakLink outbreakId={outbreakId} />}
       {footprintGeo !== null && (
         <>
           <ListRow

@@ -7,7 +7,7 @@ import { recordedGroundTimeMs } from '../../utils/replay/groundTime';
 import type { LeadTime } from '../../utils/replay/warnings/leadTime';
 import type { Rating, RatingLevel } from '../../utils/tornadoes/rating';
 import type { TornadoRecord } from '../../utils/tornadoes/tornado';
-import { tornadoTitle } from '../../utils/tornadoes/tornadoTitle';
+import { tornadoTitle } from '../../utils/tornadoes/tornadoWording';
 
 /** The local clock times of the start and the end, each null unless it is on record. */
 export function clockTimes(

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { joinFacts } from '../../utils/i18n/wording';
-import { recordNotes } from '../../utils/tornadoes/coverage';
-import { distanceAway } from '../../utils/tornadoes/distanceAway';
+import { recordNotes } from '../../utils/tornadoes/recordCoverage';
 import type { TornadoRecord } from '../../utils/tornadoes/tornado';
-import { deathCount } from '../../utils/tornadoes/tornadoCounts';
-import { tornadoTitle } from '../../utils/tornadoes/tornadoTitle';
+import { deathCount, distanceAway, tornadoTitle } from '../../utils/tornadoes/tornadoWording';
 import { Fill } from '../shared/components/Fill';
 import { Icon } from '../shared/components/Icon';
 import { RatingBadge } from '../shared/components/RatingBadge';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useAppSelector } from '../../store/hooks';
-import { selectShownPlace } from '../../store/placeSelectors';
+import { selectShownPlace } from '../../store/places/placeSelectors';
 import type { Place } from '../../utils/places/place';
 import { SEARCH_RADIUS_KM } from '../../utils/tornadoes/searchRadius';
 import { useArchiveSearch, type ArchiveSearch } from '../shared/history/useArchiveSearch';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../store/hooks';
-import { selectShownPlace } from '../../store/placeSelectors';
+import { selectShownPlace } from '../../store/places/placeSelectors';
 import { deferred } from '../shared/components/deferred';
 import { PlaceHome } from './PlaceHome';
 

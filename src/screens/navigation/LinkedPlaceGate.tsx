@@ -1,8 +1,8 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectShownPlace } from '../../store/placeSelectors';
-import { showLinkedPoint } from '../../store/placeThunks';
+import { selectShownPlace } from '../../store/places/placeSelectors';
+import { showLinkedPoint } from '../../store/places/placeThunks';
 import type { Point } from '../../utils/geo/point';
 import { DeadEnd } from '../shared/components/DeadEnd';
 import { useLoaded } from '../shared/hooks/useLoaded';

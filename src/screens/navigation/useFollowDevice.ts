@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectActivePlace } from '../../store/placeSelectors';
-import { followDevice } from '../../store/placeThunks';
+import { followDevice } from '../../store/places/locationThunks';
+import { selectActivePlace } from '../../store/places/placeSelectors';
 import { MINUTE_MS } from '../../utils/time/durations';
 import { useIsForeground } from '../shared/hooks/useIsForeground';
 

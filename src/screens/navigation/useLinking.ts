@@ -1,7 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useAppDispatch } from '../../store/hooks';
-import { linkedPlaceClosed } from '../../store/placesSlice';
+import { linkedPlaceClosed } from '../../store/places/placesSlice';
 import { APP_SCHEME } from '../../utils/glance/appLink';
 import { useServices } from '../shared/services';
 import { LINK_CONFIG, stateFromLink } from './links';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../store/hooks';
-import { selectShownPlace } from '../../store/placeSelectors';
+import { selectShownPlace } from '../../store/places/placeSelectors';
 import { isContiguousUs } from '../../utils/outlooks/contiguousUs';
 import type { TabProps } from '../navigation/routes';
 import { Button } from '../shared/components/Button';

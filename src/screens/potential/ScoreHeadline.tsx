@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Wording } from '../../utils/i18n/wording';
-import type { Coverage } from '../../utils/potential/coverage';
+import type { Coverage } from '../../utils/potential/modelCoverage';
 import type { HourScore, PotentialScore } from '../../utils/potential/potentialScore';
 import { trendOf } from '../../utils/potential/trend';
 import { HOUR_MS } from '../../utils/time/durations';

@@ -23,7 +23,7 @@ interface Props {
   player: Player;
   scene: MapScene;
   /** Gives the replay its time zone, and says whether radar is on record. */
-  leadEvent: TornadoRecord;
+  mainEvent: TornadoRecord;
   /** What else a viewer should know, beside the fixed caption. */
   notes: string[];
   onPress: (press: MapPress) => void;
@@ -33,7 +33,7 @@ interface Props {
 export function ReplayMap({
   player,
   scene,
-  leadEvent,
+  mainEvent,
   notes,
   onPress,
   children,
@@ -47,7 +47,7 @@ export function ReplayMap({
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
   const isFlat = !scene.replay?.flyover;
-  const radar = useRadarToggle(isFlat ? leadEvent : null, player);
+  const radar = useRadarToggle(isFlat ? mainEvent : null, player);
   const linkedPlace = useLinkedPlace();
   const buttons: MapButton[] =
     height - top - bottom < ROOM_FOR_CONTROLS ? ['recentre'] : ['style', 'recentre'];

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectRecentPlaces } from '../../store/placeSelectors';
-import { recentsCleared } from '../../store/placesSlice';
+import { selectRecentPlaces } from '../../store/places/placeSelectors';
+import { recentsCleared } from '../../store/places/placesSlice';
 import type { Place } from '../../utils/places/place';
 import { Button } from '../shared/components/Button';
 import { ListCard } from '../shared/components/ListCard';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectActivePlace } from '../../store/placeSelectors';
-import { deletePlace } from '../../store/placeThunks';
+import { selectActivePlace } from '../../store/places/placeSelectors';
+import { deletePlace } from '../../store/places/placeThunks';
 import { placeLabel, type Place } from '../../utils/places/place';
 import { Fill } from '../shared/components/Fill';
 import { Icon } from '../shared/components/Icon';

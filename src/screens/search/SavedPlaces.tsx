@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../store/hooks';
-import { selectSavedPlaces } from '../../store/placeSelectors';
+import { selectSavedPlaces } from '../../store/places/placeSelectors';
 import type { Place } from '../../utils/places/place';
 import { ListCard } from '../shared/components/ListCard';
 import { ListRow } from '../shared/components/ListRow';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useAppDispatch } from '../../store/hooks';
-import { placeChosen } from '../../store/placeEvents';
-import { chooseSearchedPlace } from '../../store/placeThunks';
+import { placeChosen } from '../../store/places/placeEvents';
+import { chooseSearchedPlace } from '../../store/places/placeThunks';
 import { createPlace } from '../../utils/places/createPlace';
 import type { Locality, Place } from '../../utils/places/place';
 import type { StackProps } from '../navigation/routes';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../store/hooks';
-import { selectShownPlace } from '../../store/placeSelectors';
+import { selectShownPlace } from '../../store/places/placeSelectors';
 import { NoPlace } from '../shared/components/NoPlace';
 import { Screen } from '../shared/components/Screen';
 import { ScreenHeader } from '../shared/components/ScreenHeader';

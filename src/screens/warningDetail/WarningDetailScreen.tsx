@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { joinFacts } from '../../utils/i18n/wording';
-import { tornadoTitle } from '../../utils/tornadoes/tornadoTitle';
+import { tornadoTitle } from '../../utils/tornadoes/tornadoWording';
 import type { StackProps } from '../navigation/routes';
 import { EmptyState } from '../shared/components/EmptyState';
 import { Loading } from '../shared/components/Loading';

@@ -2,9 +2,9 @@ import * as v from 'valibot';
 import { MemoryStorage } from '../../../test/fakes/MemoryStorage';
 import { openTestStore } from '../../../test/fakes/openTestStore';
 import { joplin, moore, toronto } from '../../../test/fixtures/places';
-import { selectActivePlace, selectRecentPlaces, selectSavedPlaces } from '../placeSelectors';
-import { recentsCleared } from '../placesSlice';
-import { chooseSearchedPlace, savePlace } from '../placeThunks';
+import { selectActivePlace, selectRecentPlaces, selectSavedPlaces } from '../places/placeSelectors';
+import { recentsCleared } from '../places/placesSlice';
+import { chooseSearchedPlace, savePlace } from '../places/placeThunks';
 import { settingsChanged } from '../settingsSlice';
 import { decodeRecord, encodeRecord } from './storedRecord';
 

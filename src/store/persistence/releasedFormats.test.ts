@@ -1,8 +1,8 @@
 import { MemoryStorage } from '../../../test/fakes/MemoryStorage';
 import { openTestStore } from '../../../test/fakes/openTestStore';
 import storedFormat1 from '../../../test/fixtures/storedFormat1.json';
-import { openDownload } from '../downloadThunks';
-import { selectActivePlace, selectRecentPlaces, selectSavedPlaces } from '../placeSelectors';
+import { openDownload } from '../downloads/downloadThunks';
+import { selectActivePlace, selectRecentPlaces, selectSavedPlaces } from '../places/placeSelectors';
 
 // A snapshot is what a released version left on a device. Never edit one: add a migration.
 test.each([[1, storedFormat1]])('what was stored in format %d opens whole', async (_format, snapshot) => {

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { RecentSearch } from '../../utils/places/place';
 import { TEMP_UNITS, WIND_UNITS } from '../../utils/units/units';
-import { selectActivePlace, selectRecentPlaces, selectSavedPlaces } from '../placeSelectors';
+import { selectActivePlace, selectRecentPlaces, selectSavedPlaces } from '../places/placeSelectors';
 import type { RootState } from '../rootReducer';
 import { APPEARANCES, MAP_STYLES, type Settings } from '../settingsSlice';
 

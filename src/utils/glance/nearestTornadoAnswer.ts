@@ -3,7 +3,7 @@ import type { Wording } from '../i18n/wording';
 import type { Place } from '../places/place';
 import type { ArchiveManifest } from '../tornadoes/archiveManifest';
 import type { ClosestMatch } from '../tornadoes/closestMatch';
-import { isNotableOnly } from '../tornadoes/coverage';
+import { isNotableOnly } from '../tornadoes/recordCoverage';
 import { tornadoPath } from '../tornadoes/tornadoPath';
 import { joinSentences, placeLink, type Answer } from './answer';
 

@@ -29,7 +29,7 @@ export interface CityQuery {
   regions: string[] | null;
 }
 
-export interface QueryReadings {
+export interface QueryMeanings {
   /** All of the text is the name, as in "Port Washington". */
   nameOnly: CityQuery;
   /** It ends in a whole region, country or both, as in "Moore OK". */
@@ -78,7 +78,7 @@ function queryWords(text: string): string[] {
 }
 
 /** Null when the text is too short or too long to search for. */
-export function readCityQuery(text: string): QueryReadings | null {
+export function readCityQuery(text: string): QueryMeanings | null {
   if (text.trim().length > CITY_QUERY_LENGTH.max) return null;
   const words = queryWords(text);
   const key = words.join('');

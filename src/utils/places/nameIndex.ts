@@ -1,4 +1,4 @@
-import type { CityQuery, QueryReadings } from './cityQuery';
+import type { CityQuery, QueryMeanings } from './cityQuery';
 
 // A name index is one text with an entry for each way to type a town, biggest towns first. It is
 // searched with `indexOf` and never parsed, so a first search costs no more than a later one.
@@ -40,7 +40,7 @@ function find(index: string, needle: string, regions: CityQuery['regions']): [st
 /** The rows of the best suggestions, best first. */
 export function searchNameIndex(
   index: string,
-  { nameOnly, qualified, partlyQualified }: QueryReadings,
+  { nameOnly, qualified, partlyQualified }: QueryMeanings,
 ): string[] {
   const attempts = [
     ...qualified.map(query => ({ query, match: MATCHES.wholeName })),

@@ -1,9 +1,9 @@
 import type { Wording } from '../i18n/wording';
 import { isContiguousUs } from '../outlooks/contiguousUs';
 import { fetchedOf } from '../time/reading';
-import { coverageOf, lacksIngredient } from './coverage';
 import { describeIngredients } from './describeIngredients';
 import { environmentAt } from './environmentAt';
+import { coverageOf, lacksIngredient } from './modelCoverage';
 import { forecastHours } from './modelHour';
 import type { HourScore, PotentialScore } from './potentialScore';
 import { lastValue, type Situation } from './potentialSources';

@@ -5,8 +5,8 @@ import { airReason } from './airReason';
 import type { Environment, NearbyReport } from './environment';
 import { modelStorms, strongestLift } from './lift';
 import type { Ingredient } from './potentialScore';
-import { REPORT_REACH_KM, weighReports } from './reports';
 import { INGREDIENT_KEYS, type IngredientKey, type SubScores } from './score';
+import { REPORT_REACH_KM, weighReports } from './weighReports';
 
 type Measure = Pick<Ingredient, 'value' | 'unit'>;
 type Description = Measure & Pick<Ingredient, 'text'>;

@@ -1,5 +1,5 @@
 import type { NearbyWarning } from '../alerts/alertSummary';
-import type { Coverage } from './coverage';
+import type { Coverage } from './modelCoverage';
 import type { ModelHour } from './modelHour';
 import type { IngredientKey } from './score';
 

@@ -2,7 +2,7 @@ import { airSubScores } from './airIngredients';
 import type { Environment } from './environment';
 import { isKnown } from './isKnown';
 import { strongestLift } from './lift';
-import { weighReports } from './reports';
+import { weighReports } from './weighReports';
 
 export const INGREDIENT_KEYS = ['instability', 'shear', 'moisture', 'lift', 'reports'] as const;
 

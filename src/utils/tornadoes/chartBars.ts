@@ -1,6 +1,6 @@
 import type { Wording } from '../i18n/wording';
 import { HOUR_MS } from '../time/durations';
-import type { Timeline, TimelineUnit } from './timeline';
+import type { PeriodCounts, PeriodUnit } from './countByPeriod';
 
 export interface Bar {
   /** In full, for a screen reader. */
@@ -10,13 +10,13 @@ export interface Bar {
   count: number;
 }
 
-const TICKS: Record<TimelineUnit, (wording: Wording, isoDay: string) => string> = {
+const TICKS: Record<PeriodUnit, (wording: Wording, isoDay: string) => string> = {
   year: ({ t }, isoDay) => t('explorer:timeline.shortYear', { year: isoDay.slice(2, 4) }),
   month: ({ format }, isoDay) => format.day(isoDay, 'month').charAt(0),
   day: ({ format }, isoDay) => format.number(new Date(isoDay).getUTCDate()),
 };
 
-export function timelineBars(wording: Wording, { unit, periods }: Timeline): Bar[] {
+export function timelineBars(wording: Wording, { unit, periods }: PeriodCounts): Bar[] {
   return periods.map(({ firstDay, count }) => ({
     name: wording.t('explorer:timeline.since', { day: wording.format.day(firstDay) }),
     tick: TICKS[unit](wording, firstDay),

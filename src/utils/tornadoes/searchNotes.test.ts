@@ -1,6 +1,6 @@
 import { testWording } from '../../../test/fakes/testWording';
 import { tornado } from '../../../test/fixtures/tornadoes';
-import { recordNotes } from './coverage';
+import { recordNotes } from './recordCoverage';
 import { recordsEnd, searchedSpan, searchNotes } from './searchNotes';
 
 const wording = testWording();

@@ -2,7 +2,7 @@ import { joinFacts, type Wording } from '../i18n/wording';
 import type { Country } from '../places/place';
 import type { DateRange } from '../time/typedDateRange';
 import type { ArchiveManifest } from './archiveManifest';
-import { FIRST_DAY, FIRST_YEAR, isNotableOnly, lastRecordDay, overlapsCanadianGap } from './coverage';
+import { FIRST_DAY, FIRST_YEAR, isNotableOnly, lastRecordDay, overlapsCanadianGap } from './recordCoverage';
 import type { Outbreak } from './tornado';
 import type { TornadoQuery } from './tornadoQuery';
 

@@ -5,7 +5,7 @@ import { fetchGeometValue, type GeometQuery, type GeometValue } from '../../prov
 import { GEOMET_MODELS, SHEAR06_PER_WIND_ALOFT, type GeometInput } from '../../providers/geomet/geometModels';
 import { toFailure } from '../../transport/SourceError';
 import type { Feed, Feeds } from '../feed';
-import { freshValue } from '../freshValue';
+import { freshValueOrThrow } from '../valueOrThrow';
 import { vicinityKey } from '../vicinity';
 
 const valueFeed: Feed<GeometQuery, GeometValue> = {
@@ -21,7 +21,7 @@ export async function readGeometValue(feeds: Feeds, query: GeometQuery): Promise
   const cached = (await feeds.peek(valueFeed, query))?.value;
   const replacedRunMs = timeMs - GEOMET_MODELS[model].replacedAfterHours * HOUR_MS;
   if (cached && (runMs === undefined ? cached.runMs > replacedRunMs : cached.runMs === runMs)) return cached;
-  return freshValue(await feeds.read(valueFeed, query, { force: runMs !== undefined }));
+  return freshValueOrThrow(await feeds.read(valueFeed, query, { force: runMs !== undefined }));
 }
 
 /** A layer that is renamed or has no value is absent. A lost connection fails the step, to be tried again. */

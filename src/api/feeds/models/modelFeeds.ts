@@ -9,8 +9,8 @@ import {
 import { HOUR_MS } from '../../../utils/time/durations';
 import { SourceError } from '../../transport/SourceError';
 import type { Feed } from '../feed';
-import { freshValue } from '../freshValue';
 import { chainFor } from '../modelChains';
+import { freshValueOrThrow } from '../valueOrThrow';
 import { coarsePoint, vicinityKey } from '../vicinity';
 import { gdpsLoader, rdpsLoader } from './geometLoaders';
 import type { ModelLoader } from './modelLoader';
@@ -60,7 +60,7 @@ export const modelForecastFeed: Feed<Locality, ModelHour[]> = {
   dueAtMs: ({ value }) => Math.min(...value.map(hour => hour.timeMs)) + HOUR_MS,
   async load(place, { feeds, modelChains }) {
     const point = coarsePoint(place);
-    const now = freshValue(await feeds.read(modelNowFeed, place, { force: true }));
+    const now = freshValueOrThrow(await feeds.read(modelNowFeed, place, { force: true }));
     const chain = chainFor(place, modelChains);
     const later = await bestAnswer(chain.slice(chain.indexOf(now.model)), async model => {
       const first = model === now.model ? now : await LOADERS[model].firstHour(feeds, point, now.timeMs);

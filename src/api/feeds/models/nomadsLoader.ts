@@ -4,7 +4,7 @@ import { fetchNomadsHour, type NomadsQuery } from '../../providers/nomads/nomads
 import { NOMADS_MODELS, type NomadsModelName } from '../../providers/nomads/nomadsModels';
 import { toFailure } from '../../transport/SourceError';
 import type { Feed, Feeds } from '../feed';
-import { freshValue } from '../freshValue';
+import { freshValueOrThrow } from '../valueOrThrow';
 import { vicinityKey } from '../vicinity';
 import type { ModelLoader } from './modelLoader';
 
@@ -20,7 +20,7 @@ const fileFeed: Feed<NomadsQuery, ModelHour> = {
 };
 
 const readHour = async (feeds: Feeds, query: NomadsQuery): Promise<ModelHour> =>
-  freshValue(await feeds.read(fileFeed, query));
+  freshValueOrThrow(await feeds.read(fileFeed, query));
 
 async function readHoursAfter(feeds: Feeds, query: NomadsQuery): Promise<ModelHour[]> {
   const waiting = forecastHours(query.timeMs).slice(1);

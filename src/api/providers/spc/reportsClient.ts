@@ -1,6 +1,6 @@
 import { stormDayStartMs } from '../../../utils/outlooks/stormDay';
 import type { StormReport } from '../../../utils/outlooks/stormReport';
-import { REPORT_LIFE_MINUTES } from '../../../utils/potential/reports';
+import { REPORT_LIFE_MINUTES } from '../../../utils/potential/weighReports';
 import { DAY_MS, MINUTE_MS } from '../../../utils/time/durations';
 import type { Transport } from '../../transport/transport';
 import { parseReports } from './parseReports';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useAppSelector } from '../../../store/hooks';
-import { selectRecentPlaces, selectSavedPlaces } from '../../../store/placeSelectors';
+import { selectRecentPlaces, selectSavedPlaces } from '../../../store/places/placeSelectors';
 import type { Point } from '../../../utils/geo/point';
 import { ListCard } from '../../shared/components/ListCard';
 import { Notice } from '../../shared/components/Notice';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '../../../store/hooks';
-import { selectShownPlace } from '../../../store/placeSelectors';
+import { selectShownPlace } from '../../../store/places/placeSelectors';
 import { ANY_OUTBREAK } from '../../../utils/tornadoes/tornadoQuery';
 import { Segmented } from '../../shared/components/Segmented';
 import { useWording } from '../../shared/hooks/useWording';

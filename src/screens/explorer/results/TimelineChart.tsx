@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { hourBars, timelineBars } from '../../../utils/tornadoes/chartBars';
+import { countByPeriod } from '../../../utils/tornadoes/countByPeriod';
 import { countsByHour } from '../../../utils/tornadoes/matchTotals';
 import { searchedSpan } from '../../../utils/tornadoes/searchNotes';
-import { timelineOf } from '../../../utils/tornadoes/timeline';
 import type { ArchiveSearch } from '../../shared/history/useArchiveSearch';
 import { useWording } from '../../shared/hooks/useWording';
 import { BarChart } from '../BarChart';
@@ -11,7 +11,7 @@ import { BarChart } from '../BarChart';
 export function TimelineChart({ search }: { search: ArchiveSearch }): ReactNode {
   const wording = useWording();
   const bars = useMemo(() => {
-    const timeline = timelineOf(search.matches.column('day'), searchedSpan(search));
+    const timeline = countByPeriod(search.matches.column('day'), searchedSpan(search));
     return timeline.periods.length === 1
       ? hourBars(wording, countsByHour(search.matches))
       : timelineBars(wording, timeline);

@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { outbreakPassages, runningTotals } from '../../../utils/replay/outbreakProgress';
 import { SPEEDS } from '../../../utils/replay/playback';
 import { timelineOf } from '../../../utils/replay/timeline';
-import { outbreakDays } from '../../../utils/tornadoes/outbreakDays';
+import { outbreakDays } from '../../../utils/tornadoes/tornadoWording';
 import { Fill } from '../../shared/components/Fill';
 import { useWording } from '../../shared/hooks/useWording';
 import type { MapPress } from '../../shared/map/protocol';
@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function OutbreakReplay({ onHand, linkedFraction }: Props): ReactNode {
-  const { outbreak, events, leadEvent } = onHand;
+  const { outbreak, events, mainEvent } = onHand;
   const wording = useWording();
   const navigation = useNavigation();
   const { scheme } = useMapLook(false);
@@ -44,7 +44,7 @@ export function OutbreakReplay({ onHand, linkedFraction }: Props): ReactNode {
       <ReplayMap
         player={player}
         scene={scene}
-        leadEvent={leadEvent}
+        mainEvent={mainEvent}
         notes={outbreakNotes(wording, onHand, timeline)}
         onPress={openPressed}
       >

@@ -8,18 +8,18 @@ import type { OutbreakOnHand } from './useOutbreak';
 
 export function panelWords(
   wording: Wording,
-  { outbreak, events, leadEvent }: OutbreakOnHand,
+  { outbreak, events, mainEvent }: OutbreakOnHand,
   { timeline, timeMs }: Player,
   { touchdowns }: RunningTotals,
 ): PanelWords {
   const { t, format } = wording;
-  const { timeZone } = leadEvent;
+  const { timeZone } = mainEvent;
   const endLabel = (atMs: number): string =>
     outbreak.startDate === outbreak.endDate
       ? format.time(atMs, timeZone)
       : format.date(atMs, timeZone, 'monthDay');
   return {
-    clock: clockFigure(wording, timeMs, leadEvent),
+    clock: clockFigure(wording, timeMs, mainEvent),
     progress: {
       note: t('replay:outbreak.touchdowns'),
       value: format.number(touchdowns),

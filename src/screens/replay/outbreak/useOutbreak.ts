@@ -7,7 +7,7 @@ export interface OutbreakOnHand {
   outbreak: Outbreak;
   events: TornadoEvent[];
   /** The deadliest. An outbreak can span time zones, and its clock keeps this one's. */
-  leadEvent: TornadoEvent;
+  mainEvent: TornadoEvent;
 }
 
 /** Null unless the id is an outbreak's with a tornado on hand, and undefined until that is known. */
@@ -18,8 +18,8 @@ export function useOutbreak(id: string): OutbreakOnHand | null | undefined {
       const outbreak = (await archive.outbreaks()).find(known => known.id === id.toLowerCase());
       if (outbreak === undefined) return null;
       const events = await archive.outbreakEvents(outbreak.id);
-      const [leadEvent] = [...events].sort((a, b) => (b.fatalities ?? 0) - (a.fatalities ?? 0));
-      return leadEvent ? { outbreak, events, leadEvent } : null;
+      const [mainEvent] = [...events].sort((a, b) => (b.fatalities ?? 0) - (a.fatalities ?? 0));
+      return mainEvent ? { outbreak, events, mainEvent } : null;
     }, [archive, id]),
   );
 }

@@ -9,7 +9,7 @@ import { strongestOver } from '../../../utils/replay/warnings/inForce';
 import { withUntimedUpdates } from '../../../utils/replay/warnings/untimedUpdates';
 import { fetchedOf } from '../../../utils/time/reading';
 import type { TornadoEvent } from '../../../utils/tornadoes/tornado';
-import { tornadoTitle } from '../../../utils/tornadoes/tornadoTitle';
+import { tornadoTitle } from '../../../utils/tornadoes/tornadoWording';
 import { Fill } from '../../shared/components/Fill';
 import { Row } from '../../shared/components/Row';
 import { Segmented } from '../../shared/components/Segmented';
@@ -67,7 +67,7 @@ export function TornadoReplay({ event, linkedFraction, mode, onModeChange }: Pro
       <ReplayMap
         player={player}
         scene={scene}
-        leadEvent={event}
+        mainEvent={event}
         notes={notes}
         onPress={({ ids }) => openWarning(ids.find(id => warnings.some(warning => warning.id === id)))}
       >

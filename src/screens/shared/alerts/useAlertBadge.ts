@@ -1,5 +1,5 @@
 import { useAppSelector } from '../../../store/hooks';
-import { selectShownPlace } from '../../../store/placeSelectors';
+import { selectShownPlace } from '../../../store/places/placeSelectors';
 import { useWording } from '../hooks/useWording';
 import { useTheme } from '../theme/theme';
 import { alertStatus } from './alertStatus';

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { openDownload } from '../../../store/downloadThunks';
+import { openDownload } from '../../../store/downloads/downloadThunks';
 import { useAppDispatch } from '../../../store/hooks';
 import type { Download } from '../../../store/persistence/downloadRecords';
 import { useLoaded } from '../hooks/useLoaded';

@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
-import { loadDownloads } from '../../../store/downloadThunks';
+import { loadDownloads } from '../../../store/downloads/downloadThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { TornadoRecord } from '../../../utils/tornadoes/tornado';
 

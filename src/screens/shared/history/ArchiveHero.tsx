@@ -1,9 +1,9 @@
 import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
-import { FIRST_YEAR, isNotableOnly } from '../../../utils/tornadoes/coverage';
+import { FIRST_YEAR, isNotableOnly } from '../../../utils/tornadoes/recordCoverage';
 import { CONTINENT_MIN_LEVEL, CONTINENT_SIZE, type ArchiveSketches } from '../../../utils/tornadoes/sketch';
-import { tornadoCount } from '../../../utils/tornadoes/tornadoCounts';
+import { tornadoCount } from '../../../utils/tornadoes/tornadoWording';
 import { Text } from '../components/Text';
 import { useLoaded } from '../hooks/useLoaded';
 import { useWording } from '../hooks/useWording';

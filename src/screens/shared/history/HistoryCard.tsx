@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Locality } from '../../../utils/places/place';
-import { FIRST_YEAR } from '../../../utils/tornadoes/coverage';
+import { FIRST_YEAR } from '../../../utils/tornadoes/recordCoverage';
 import { recordsEnd } from '../../../utils/tornadoes/searchNotes';
 import { SEARCH_RADIUS_KM } from '../../../utils/tornadoes/searchRadius';
 import { Card } from '../components/Card';

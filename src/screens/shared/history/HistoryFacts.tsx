@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinFacts } from '../../../utils/i18n/wording';
-import { distanceAway } from '../../../utils/tornadoes/distanceAway';
 import type { TornadoRecord } from '../../../utils/tornadoes/tornado';
+import { distanceAway } from '../../../utils/tornadoes/tornadoWording';
 import { Fill } from '../components/Fill';
 import { RatingBadge } from '../components/RatingBadge';
 import { Row } from '../components/Row';

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useAppDispatch } from '../../../store/hooks';
-import { placeAt } from '../../../store/placeThunks';
+import { placeAt } from '../../../store/places/placeThunks';
 import type { Point } from '../../../utils/geo/point';
 import type { Place } from '../../../utils/places/place';
 import { useLoaded } from './useLoaded';

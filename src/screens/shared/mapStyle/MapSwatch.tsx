@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect, Svg } from 'react-native-svg';
 import type { MapStyle } from '../../../store/settingsSlice';
-import { scatter, times } from '../sky/stage';
+import { scatter, times } from '../sky/scatter';
 import { tokens, useTheme } from '../theme/theme';
 
 const FIELD_COLORS = ['#3B4A2B', '#4C5A33', '#5E6038', '#6B6140', '#34452C'];

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../../store/hooks';
-import { selectShownPlace } from '../../../store/placeSelectors';
+import { selectShownPlace } from '../../../store/places/placeSelectors';
 import { placeLabel } from '../../../utils/places/place';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectActivePlace } from '../../../store/placeSelectors';
-import { linkedPlaceClosed } from '../../../store/placesSlice';
-import { followDevice } from '../../../store/placeThunks';
+import { followDevice } from '../../../store/places/locationThunks';
+import { selectActivePlace } from '../../../store/places/placeSelectors';
+import { linkedPlaceClosed } from '../../../store/places/placesSlice';
 import { Button } from '../components/Button';
 import { Notice, type NoticeLook } from '../components/Notice';
 import { useWording } from '../hooks/useWording';

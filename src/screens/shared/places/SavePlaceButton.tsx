@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectSavedPlaces } from '../../../store/placeSelectors';
-import { placeUnsaved } from '../../../store/placesSlice';
-import { savePlace } from '../../../store/placeThunks';
+import { selectSavedPlaces } from '../../../store/places/placeSelectors';
+import { placeUnsaved } from '../../../store/places/placesSlice';
+import { savePlace } from '../../../store/places/placeThunks';
 import { createPlace } from '../../../utils/places/createPlace';
 import { placeLabel, type Locality } from '../../../utils/places/place';
 import { IconButton } from '../components/IconButton';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import type { LocationProblem } from '../../../store/placesSlice';
-import { chooseCurrentLocation } from '../../../store/placeThunks';
+import { chooseCurrentLocation } from '../../../store/places/locationThunks';
+import type { LocationProblem } from '../../../store/places/placesSlice';
 import { useServices } from '../services';
 
 interface CurrentLocation {

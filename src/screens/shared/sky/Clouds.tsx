@@ -4,7 +4,7 @@ import { Billows } from './Billows';
 import { CLOUD_BANKS, type Billow } from './cloudBanks';
 import { Layer } from './Layer';
 import type { CloudColors, CloudShape } from './skyScenes';
-import { STAGE } from './stage';
+import { STAGE } from './stageSize';
 
 const DRIFT = {
   from: { transform: [{ translateX: '-50%' }] },

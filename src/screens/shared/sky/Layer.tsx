@@ -1,7 +1,7 @@
 import { createContext, useContext, type PropsWithChildren, type ReactNode } from 'react';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { Svg } from 'react-native-svg';
-import { STAGE } from './stage';
+import { STAGE } from './stageSize';
 
 export const IsMovingContext = createContext(false);
 

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { tokens } from '../theme/theme';
 import { Layer } from './Layer';
+import { scatter, times } from './scatter';
 import type { Fall } from './skyScenes';
-import { scatter, STAGE, times } from './stage';
+import { STAGE } from './stageSize';
 
 /** Drops that fall together. A drop with no length is a round flake or pellet. */
 interface Curtain {

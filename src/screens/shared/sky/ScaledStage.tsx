@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
-import { STAGE } from './stage';
+import { STAGE } from './stageSize';
 
 /** A phone keeps each layer as one bitmap. At a tablet's full size, Android would refuse to draw the rain. */
 const MAX_STAGE_PIXELS = 800;

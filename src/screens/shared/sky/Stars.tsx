@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { Circle } from 'react-native-svg';
 import { tokens } from '../theme/theme';
 import { Layer } from './Layer';
-import { scatter, STAGE, times } from './stage';
+import { scatter, times } from './scatter';
+import { STAGE } from './stageSize';
 
 const DEPTH = 360;
 const STARS_PER_LAYER = 36;

@@ -1,5 +1,6 @@
+import { scatter, times } from './scatter';
 import type { CloudShape } from './skyScenes';
-import { scatter, STAGE, times } from './stage';
+import { STAGE } from './stageSize';
 
 export interface Billow {
   cx: number;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { isNotableOnly } from '../../../utils/tornadoes/coverage';
+import { isNotableOnly } from '../../../utils/tornadoes/recordCoverage';
 import { DeadEnd } from '../components/DeadEnd';
 import { useLoaded } from '../hooks/useLoaded';
 import { useWording } from '../hooks/useWording';

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Place } from '../utils/places/place';
-import type { RootState } from './rootReducer';
+import type { Place } from '../../utils/places/place';
+import type { RootState } from '../rootReducer';
 
 const selectPlacesById = (state: RootState): Record<string, Place> => state.places.byId;
 

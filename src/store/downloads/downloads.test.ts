@@ -1,7 +1,7 @@
-import { MemoryStorage } from '../../test/fakes/MemoryStorage';
-import { openTestStore } from '../../test/fakes/openTestStore';
-import { archiveOf, tornado } from '../../test/fixtures/tornadoes';
-import { polygonReply, polygonRow, product, warnedTornado } from '../../test/fixtures/warningArchive';
+import { MemoryStorage } from '../../../test/fakes/MemoryStorage';
+import { openTestStore } from '../../../test/fakes/openTestStore';
+import { archiveOf, tornado } from '../../../test/fixtures/tornadoes';
+import { polygonReply, polygonRow, product, warnedTornado } from '../../../test/fixtures/warningArchive';
 import {
   loadDownloads,
   openDownload,

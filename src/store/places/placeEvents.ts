@@ -1,5 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
-import type { Place, RecentSearch } from '../utils/places/place';
+import type { Place, RecentSearch } from '../../utils/places/place';
 
 // These change both the places and the settings, which hold the active place's id.
 

@@ -7,7 +7,7 @@ import { useLoaded } from '../shared/hooks/useLoaded';
 import { useWording } from '../shared/hooks/useWording';
 import { useServices } from '../shared/services';
 
-export function OutbreakRow({ outbreakId }: { outbreakId: string }): ReactNode {
+export function OutbreakLink({ outbreakId }: { outbreakId: string }): ReactNode {
   const { t, format } = useWording();
   const navigation = useNavigation();
   const outbreak = useLoaded(useServices().archive.outbreaks)?.find(({ id }) => id === outbreakId);

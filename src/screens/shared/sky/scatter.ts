@@ -1,6 +1,3 @@
-/** The sky is drawn in these units and scaled to the width of its view. It is taller than any phone. */
-export const STAGE = { width: 390, height: 960 };
-
 /** Evenly spread values from 0 to 1 with no visible pattern, the same on every run. Each `axis` is independent. */
 export function scatter(index: number, axis: number): number {
   const noise = Math.sin(index * 127.1 + axis * 311.7) * 43758.5453;

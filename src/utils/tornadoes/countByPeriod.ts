@@ -3,10 +3,10 @@ import { DAY_MS } from '../time/durations';
 import type { DateRange } from '../time/typedDateRange';
 import { tally } from './matchTotals';
 
-export type TimelineUnit = 'day' | 'month' | 'year';
+export type PeriodUnit = 'day' | 'month' | 'year';
 
-export interface Timeline {
-  unit: TimelineUnit;
+export interface PeriodCounts {
+  unit: PeriodUnit;
   /** Each period runs from its first day, as YYYY-MM-DD, up to the next one's. */
   periods: { firstDay: string; count: number }[];
 }
@@ -28,7 +28,7 @@ const dateOf = (day: number): Date => new Date(day * DAY_MS);
 
 /** Numbers the days, months or years from 1970, and gives the day on which each begins. */
 const CALENDARS: Record<
-  TimelineUnit,
+  PeriodUnit,
   { numberOf: (day: number) => number; firstDayOf: (number: number) => number }
 > = {
   day: { numberOf: day => day, firstDayOf: day => day },
@@ -45,7 +45,7 @@ const CALENDARS: Record<
 function periodStarts(
   firstDay: number,
   lastDay: number,
-  [unit, length]: readonly [TimelineUnit, number],
+  [unit, length]: readonly [PeriodUnit, number],
 ): number[] {
   const { numberOf, firstDayOf } = CALENDARS[unit];
   const first = Math.floor(numberOf(firstDay) / length);
@@ -54,7 +54,7 @@ function periodStarts(
 }
 
 /** Counts day numbers in the shortest calendar periods that fit a small chart, which takes in all of `span` too. */
-export function timelineOf(days: number[], span: DateRange = {}): Timeline {
+export function countByPeriod(days: number[], span: DateRange = {}): PeriodCounts {
   if (days.length === 0) return { unit: 'year', periods: [] };
   const firstDay = days.reduce((a, b) => (a < b ? a : b), span.from ? toDayNumber(span.from) : Infinity);
   const lastDay = days.reduce((a, b) => (a > b ? a : b), span.to ? toDayNumber(span.to) : -Infinity);

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { SourceFailure } from '../utils/time/reading';
-import type { DownloadSummary } from './persistence/downloadRecords';
+import type { SourceFailure } from '../../utils/time/reading';
+import type { DownloadSummary } from '../persistence/downloadRecords';
 
 export type DownloadProblem = SourceFailure['kind'] | 'notSaved' | 'damaged';
 

@@ -1,6 +1,10 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { toFailure } from '../api/transport/SourceError';
-import type { TornadoEvent } from '../utils/tornadoes/tornado';
+import { toFailure } from '../../api/transport/SourceError';
+import type { TornadoEvent } from '../../utils/tornadoes/tornado';
+import type { Download } from '../persistence/downloadRecords';
+import { eraseDownloads, listDownloads, readDownload, writeDownload } from '../persistence/downloadStorage';
+import { storageFailed } from '../storageProblemSlice';
+import type { AppThunk } from '../thunk';
 import {
   downloadFailed,
   downloadProgressed,
@@ -12,10 +16,6 @@ import {
   type DownloadState,
 } from './downloadsSlice';
 import { gatherDownload } from './gatherDownload';
-import type { Download } from './persistence/downloadRecords';
-import { eraseDownloads, listDownloads, readDownload, writeDownload } from './persistence/downloadStorage';
-import { storageFailed } from './storageProblemSlice';
-import type { AppThunk } from './thunk';
 
 /** Reads the list of downloads, once. */
 export function loadDownloads(): AppThunk<Promise<void>> {

@@ -1,17 +1,11 @@
-import { openTestStore } from '../../test/fakes/openTestStore';
-import { boxEastOf, collection, NWS_POINT, nwsAlert } from '../../test/fixtures/alerts';
-import { joplin, moore, toronto } from '../../test/fixtures/places';
-import { alertsFeed } from '../api/feeds/alertsFeed';
-import { createPlace } from '../utils/places/createPlace';
+import { openTestStore } from '../../../test/fakes/openTestStore';
+import { boxEastOf, collection, NWS_POINT, nwsAlert } from '../../../test/fixtures/alerts';
+import { joplin, moore, toronto } from '../../../test/fixtures/places';
+import { alertsFeed } from '../../api/feeds/alertsFeed';
+import { createPlace } from '../../utils/places/createPlace';
+import { chooseCurrentLocation, followDevice } from './locationThunks';
 import { selectActivePlace, selectRecentPlaces, selectSavedPlaces, selectShownPlace } from './placeSelectors';
-import {
-  chooseCurrentLocation,
-  chooseSearchedPlace,
-  deletePlace,
-  followDevice,
-  savePlace,
-  showLinkedPoint,
-} from './placeThunks';
+import { chooseSearchedPlace, deletePlace, savePlace, showLinkedPoint } from './placeThunks';
 
 const names = places => places.map(place => place.name);
 const fixAt = ({ lat, lon }) => ({ status: 'found', point: { lat, lon } });

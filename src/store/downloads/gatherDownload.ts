@@ -1,10 +1,10 @@
-import type { Sources } from '../api/createSources';
-import { historicWarningsFeed, warningTextFeed } from '../api/feeds/historicWarningFeeds';
-import { lastKnown } from '../api/feeds/lastKnown';
-import type { HistoricWarning } from '../utils/replay/historicWarning';
-import { hasPolygonsOnRecord } from '../utils/replay/warnings/warningSearch';
-import type { TornadoEvent } from '../utils/tornadoes/tornado';
-import type { Download } from './persistence/downloadRecords';
+import type { Sources } from '../../api/createSources';
+import { historicWarningsFeed, warningTextFeed } from '../../api/feeds/historicWarningFeeds';
+import { lastValueOrThrow } from '../../api/feeds/valueOrThrow';
+import type { HistoricWarning } from '../../utils/replay/historicWarning';
+import { hasPolygonsOnRecord } from '../../utils/replay/warnings/warningSearch';
+import type { TornadoEvent } from '../../utils/tornadoes/tornado';
+import type { Download } from '../persistence/downloadRecords';
 
 /** Hears how much is done, from 0 to 1. It stops the work by throwing. */
 type OnProgress = (progress: number) => void;
@@ -14,11 +14,11 @@ async function gatherWarnings(
   { feeds }: Sources,
   onProgress: OnProgress,
 ): Promise<HistoricWarning[]> {
-  const bare = lastKnown(await feeds.read(historicWarningsFeed, event));
+  const bare = lastValueOrThrow(await feeds.read(historicWarningsFeed, event));
   const whole: HistoricWarning[] = [];
   for (const warning of bare) {
     onProgress((whole.length + 1) / (bare.length + 1));
-    whole.push({ ...warning, text: lastKnown(await feeds.read(warningTextFeed, warning)) });
+    whole.push({ ...warning, text: lastValueOrThrow(await feeds.read(warningTextFeed, warning)) });
   }
   return whole;
 }

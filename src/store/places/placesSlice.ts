@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Place, RecentSearch } from '../utils/places/place';
+import type { Place, RecentSearch } from '../../utils/places/place';
 import { placeChosen, placeDeleted } from './placeEvents';
 
 const MAX_RECENT_SEARCHES = 10;

@@ -1,8 +1,0 @@
-import type { Reading } from '../../utils/time/reading';
-import { SourceError } from '../transport/SourceError';
-
-/** For a feed that is built on another: fails with it, so that an old part cannot pass for a new whole. */
-export function freshValue<Value>(reading: Reading<Value>): Value {
-  if (reading.status !== 'fresh') throw new SourceError(reading.failure);
-  return reading.value;
-}

@@ -2,7 +2,7 @@ import CheapRuler from 'cheap-ruler';
 import { toPosition, type Position } from '../../../src/utils/geo/point';
 import { stormDayStartMs } from '../../../src/utils/outlooks/stormDay';
 import { DAY_MS, MINUTE_MS } from '../../../src/utils/time/durations';
-import { utcDigits } from '../../../src/utils/time/utcDigits';
+import { utcDigits } from '../../../src/utils/time/utcText';
 import type { DemoWorld } from '../scenario';
 import { stormCentre } from '../weather/demoAlerts';
 

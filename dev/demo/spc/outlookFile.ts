@@ -1,4 +1,4 @@
-import { utcDigits } from '../../../src/utils/time/utcDigits';
+import { utcDigits } from '../../../src/utils/time/utcText';
 import type { DemoWorld } from '../scenario';
 import { outlookIssue } from './outlookIssue';
 import { riskShape } from './riskShapes';

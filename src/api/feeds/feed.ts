@@ -14,8 +14,6 @@ export interface Feed<Subject, Value> extends Lifetime {
   dueAtMs?(fetched: Fetched<Value>): number;
   /** A screen checks it, however current, on opening and on return to the foreground. */
   revalidates?: boolean;
-  /** How long a screen waits to try again after a failure. A minute unless set. */
-  retryMs?: number;
 }
 
 export interface FeedContext {

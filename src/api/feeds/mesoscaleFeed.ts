@@ -2,7 +2,7 @@ import { distanceToAreaKm } from '../../utils/geo/area';
 import type { Point } from '../../utils/geo/point';
 import type { MesoscaleDiscussion } from '../../utils/outlooks/mesoscaleDiscussion';
 import { HOUR_MS, MINUTE_MS } from '../../utils/time/durations';
-import { fetchedOf } from '../../utils/time/reading';
+import { lastValue } from '../../utils/time/reading';
 import {
   fetchMesoscaleAreas,
   fetchMesoscaleText,
@@ -30,7 +30,7 @@ export const mesoscaleFeed: Feed<Point, MesoscaleDiscussion[]> = {
     return Promise.all(
       around.map(async discussion => ({
         ...discussion,
-        ...fetchedOf(await feeds.read(textFeed, discussion.number))?.value,
+        ...lastValue(await feeds.read(textFeed, discussion.number)),
       })),
     );
   },

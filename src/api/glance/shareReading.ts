@@ -1,10 +1,10 @@
 import type { Fetched } from '../../utils/time/reading';
+import { ALERT_KEY_PREFIX } from '../feeds/alertsFeed';
 import { createFeedCache } from '../feeds/feedCache';
 import type { SharedFiles } from './glanceHost';
 import { sharedStorage } from './sharedStorage';
 
-// Feeds are told by how their keys start. Importing them would load every client when the app starts.
-const ALERT_KEYS = /^(alerts|warnings\/nearby)\//;
+/** The other feeds that a card or an answer reads, by how their keys start. */
 const WEATHER_AND_SCORE_KEYS = /^(weather|modelNow|reports|outlook\/risks|mesoscale)\//;
 
 /**
@@ -16,11 +16,12 @@ export async function shareReading(
   key: string,
   { value, fetchedAtMs }: Fetched<unknown>,
 ): Promise<boolean> {
-  if (!ALERT_KEYS.test(key) && !WEATHER_AND_SCORE_KEYS.test(key)) return false;
+  const isAlerts = key.startsWith(ALERT_KEY_PREFIX);
+  if (!isAlerts && !WEATHER_AND_SCORE_KEYS.test(key)) return false;
   // A cache that was kept would answer from memory, and miss what a widget has written since.
   const cache = createFeedCache(sharedStorage(files));
   const known = await cache.get(key);
   if (known !== null && known.fetchedAtMs > fetchedAtMs) return false;
   await cache.set(key, { value, fetchedAtMs });
-  return ALERT_KEYS.test(key) && JSON.stringify(known?.value) !== JSON.stringify(value);
+  return isAlerts && JSON.stringify(known?.value) !== JSON.stringify(value);
 }

@@ -42,6 +42,9 @@ export function orNull<T>(schema: v.GenericSchema<unknown, T>): v.GenericSchema<
 /** Text that says something. */
 export const wordsSchema: v.GenericSchema<unknown, string> = v.pipe(v.string(), v.trim(), v.nonEmpty());
 
+export const wordsOrNull = orNull(wordsSchema);
+export const instantOrNull = orNull(instantSchema);
+
 export interface ReadList<T> {
   items: T[];
   unreadableCount: number;

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { alertAt, type Alert } from '../../utils/alerts/alert';
 import { messagesOf } from '../../utils/alerts/alertReadings';
 import type { Place } from '../../utils/places/place';
+import { lastValue } from '../../utils/time/reading';
 import type { LiveAlerts } from '../shared/alerts/useAlerts';
 import { useLastExpiry } from '../shared/alerts/useLastExpiry';
 import { useStormWarnings } from '../shared/alerts/useStormWarnings';
@@ -30,7 +31,7 @@ export function useFollowedAlert(
   const { own } = live.readings;
   const local = latestVersion([...live.alerts, ...live.nearby.map(({ alert }) => alert)], id, lastSeen);
   const { state: region } = useStormWarnings(place, local === undefined && own.status !== 'loading');
-  const listed = local ?? latestVersion('value' in region ? region.value : [], id, lastSeen);
+  const listed = local ?? latestVersion(lastValue(region) ?? [], id, lastSeen);
   if (listed && listed !== lastSeen) setLastSeen(listed);
 
   const unlisted = lastSeen ?? messagesOf(own).find(message => message.id === id);

@@ -15,7 +15,7 @@ const BILLION = 1e9;
 /** Times are kept to the minute, which makes a speed over less than this a guess. */
 const MIN_TIMED_MS = 5 * MINUTE_MS;
 /** 130 km/h. The fastest tornadoes average a little less, so more than this is a slip in the record. */
-const MAX_SPEED_MS = 36;
+const MAX_METRES_PER_SECOND = 36;
 
 /** A small loss is often one county's share of a large one, so it is not shown. */
 function lossStat({ t, format }: Wording, { propertyLoss }: TornadoRecord): Stat | null {
@@ -30,8 +30,10 @@ function lossStat({ t, format }: Wording, { propertyLoss }: TornadoRecord): Stat
 function speedStat({ t, format }: Wording, record: TornadoRecord): Stat | null {
   const groundMs = recordedGroundTimeMs(record);
   if (groundMs === null || groundMs < MIN_TIMED_MS || record.lengthKm === null) return null;
-  const speedMs = (record.lengthKm * 1000) / (groundMs / SECOND_MS);
-  return speedMs > MAX_SPEED_MS ? null : { label: t('event:stat.speed'), figure: format.speed(speedMs) };
+  const metresPerSecond = (record.lengthKm * 1000) / (groundMs / SECOND_MS);
+  return metresPerSecond > MAX_METRES_PER_SECOND
+    ? null
+    : { label: t('event:stat.speed'), figure: format.speed(metresPerSecond) };
 }
 
 /** A tornado's main figures, at most six. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Place } from '../../utils/places/place';
-import { fetchedOf } from '../../utils/time/reading';
+import { lastValue } from '../../utils/time/reading';
 import { AgencyCredit } from '../shared/alerts/AgencyCredit';
 import { AlertCheckNotice } from '../shared/alerts/AlertCheckNotice';
 import { AlertCountButton } from '../shared/alerts/AlertCountButton';
@@ -31,7 +31,7 @@ export function PlaceHome({ place }: { place: Place }): ReactNode {
   const reading = useWeather(place);
   const alerts = useAlerts(place);
   const refreshable = [reading, alerts, usePotential(place)];
-  const weather = fetchedOf(reading.state)?.value;
+  const weather = lastValue(reading.state);
   const sky = weather?.symbol ? { condition: weather.symbol, isNight: weather.isNight } : null;
   // The alerts already say that there is no connection, and the weather carries its time.
   const isCachedOffline = reading.state.status === 'stale' && alerts.failure?.kind === 'offline';

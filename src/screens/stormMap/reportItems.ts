@@ -2,7 +2,7 @@ import { distanceKm } from '../../utils/geo/distance';
 import { dayAndTime } from '../../utils/i18n/dayAndTime';
 import { joinFacts } from '../../utils/i18n/wording';
 import type { ReportKind, StormReport } from '../../utils/outlooks/stormReport';
-import { KM_PER_MILE, KMH_PER_MS } from '../../utils/units/units';
+import { mphToMetresPerSecond } from '../../utils/units/units';
 import type { IconName } from '../shared/components/Icon';
 import { tokens } from '../shared/theme/theme';
 import type { ItemContext, StormItem } from './stormItem';
@@ -20,7 +20,7 @@ function sizeText(
   { windMph, hailInches }: StormReport,
   { wording: { t, format }, isMetric }: ItemContext,
 ): string | null {
-  if (windMph !== null) return format.speed((windMph * KM_PER_MILE) / KMH_PER_MS).text;
+  if (windMph !== null) return format.speed(mphToMetresPerSecond(windMph)).text;
   if (hailInches === null) return null;
   return isMetric
     ? t('stormMap:reports.centimeters', { size: format.number(hailInches * CM_PER_INCH, 1) })

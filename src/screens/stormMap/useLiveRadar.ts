@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { radarFeed, radarServicesFor, type RadarLoop } from '../../api/feeds/radarFeed';
 import { liveRadarAddress } from '../../api/providers/radar/liveRadar';
 import type { Place } from '../../utils/places/place';
-import { fetchedOf } from '../../utils/time/reading';
+import { lastValue } from '../../utils/time/reading';
 import { useFeed, type LiveReading } from '../shared/hooks/useFeed';
 import { useReducedMotion } from '../shared/hooks/useReducedMotion';
 import type { MapRadar, TileStatus } from '../shared/map/protocol';
@@ -32,7 +32,7 @@ export function useLiveRadar(place: Place): LiveRadar {
 
   const services = radarServicesFor(place).filter(service => service !== 'mrms' || !isMrmsRefused);
   const reading = useFeed(radarFeed, services, isFocused);
-  const loop = fetchedOf(reading.state)?.value;
+  const loop = lastValue(reading.state);
   const frames = loop?.timesMs.map(timeMs => liveRadarAddress(liveRadar[loop.service], timeMs)) ?? [];
   const hasPicture = frames.some(frame => status[frame] === 'loaded');
   const shown = useRadarFrame(frames.length, isPlaying && isFocused && hasPicture);

@@ -5,6 +5,7 @@ import { useAppSelector } from '../../store/hooks';
 import { isContiguousUs } from '../../utils/outlooks/contiguousUs';
 import type { Place } from '../../utils/places/place';
 import { MINUTE_MS } from '../../utils/time/durations';
+import { mapValue } from '../../utils/time/reading';
 import { useStormWarnings } from '../shared/alerts/useStormWarnings';
 import { useNow } from '../shared/hooks/useClockSelector';
 import { useFeed, type LiveReading } from '../shared/hooks/useFeed';
@@ -25,10 +26,7 @@ function useItems<Value>(
 ): LiveReading<StormItem[]> {
   return {
     ...controls,
-    state: useMemo(
-      () => ('value' in state ? { ...state, value: toItems(state.value, context) } : state),
-      [state, toItems, context],
-    ),
+    state: useMemo(() => mapValue(state, value => toItems(value, context)), [state, toItems, context]),
   };
 }
 

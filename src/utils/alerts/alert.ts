@@ -54,6 +54,11 @@ export function expiryAt({ expiresMs, lapsesMs }: AlertMessage, nowMs: number): 
   return nowMs < expiresMs ? expiresMs : Math.max(expiresMs, lapsesMs);
 }
 
+/** Each instant at which it may stop being in force. */
+export function possibleEndsMs({ expiresMs, lapsesMs }: AlertMessage): number[] {
+  return [expiresMs, lapsesMs].filter(timeMs => timeMs !== null);
+}
+
 export function isInForce(message: AlertMessage, nowMs: number): boolean {
   return nowMs < (expiryAt(message, nowMs) ?? Infinity);
 }

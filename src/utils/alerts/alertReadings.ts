@@ -1,4 +1,4 @@
-import { failureOf, fetchedOf, type ReadingState, type SourceFailure } from '../time/reading';
+import { failureOf, fetchedOf, lastValue, type ReadingState, type SourceFailure } from '../time/reading';
 import type { AlertList, AlertMessage } from './alert';
 
 export type AlertReading = ReadingState<AlertMessage[]>;
@@ -31,5 +31,5 @@ export function joinAlertLists(states: ReadingState<AlertList>[]): AlertReading 
 }
 
 export function messagesOf(reading: AlertReading): AlertMessage[] {
-  return fetchedOf(reading)?.value ?? [];
+  return lastValue(reading) ?? [];
 }

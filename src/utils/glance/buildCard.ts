@@ -1,3 +1,4 @@
+import { possibleEndsMs } from '../alerts/alert';
 import { isTornadoAlert } from '../alerts/alertKind';
 import { messagesOf, type AlertReadings } from '../alerts/alertReadings';
 import { summarizeAlerts } from '../alerts/alertSummary';
@@ -28,10 +29,7 @@ function scoreEndMs({ computedAtMs, floor }: PotentialScore): number {
 }
 
 function alertEndsMs({ own, nearby }: AlertReadings): number[] {
-  return [...messagesOf(own), ...messagesOf(nearby)]
-    .filter(isTornadoAlert)
-    .flatMap(({ expiresMs, lapsesMs }) => [expiresMs, lapsesMs])
-    .filter(timeMs => timeMs !== null);
+  return [...messagesOf(own), ...messagesOf(nearby)].filter(isTornadoAlert).flatMap(possibleEndsMs);
 }
 
 /** The present frame, and one for each later moment at which some part of it stops being true. */

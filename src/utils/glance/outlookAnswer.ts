@@ -5,7 +5,7 @@ import type { PlaceRisk } from '../outlooks/riskAt';
 import { assessPotential } from '../potential/assessPotential';
 import { bandOf } from '../potential/band';
 import type { Situation } from '../potential/potentialSources';
-import { fetchedOf, type ReadingState } from '../time/reading';
+import { lastValue, type ReadingState } from '../time/reading';
 import { threatSentence } from './alertsAnswer';
 import { joinSentences, placeLink, type Answer, type Asking } from './answer';
 
@@ -23,7 +23,7 @@ function riskSentence(risks: PlaceRisk[], { place, wording: { t } }: Asking): st
 
 function outlookSentences(reading: ReadingState<PlaceRisk[]>, asking: Asking): string {
   const { place, nowMs, wording } = asking;
-  const risks = fetchedOf(reading)?.value.filter(risk => nowMs < risk.validToMs) ?? [];
+  const risks = lastValue(reading)?.filter(risk => nowMs < risk.validToMs) ?? [];
   if (risks.length === 0) return wording.t('glance:outlook.failed', { place: place.name });
   const time = reading.status === 'stale' && dayAndTime(wording, reading.fetchedAtMs, nowMs, place.timeZone);
   return joinSentences(riskSentence(risks, asking), time && wording.t('glance:outlook.stale', { time }));

@@ -1,4 +1,10 @@
-import { celsiusToFahrenheit, KM_PER_MILE, KMH_PER_MS, METRES_PER_YARD, type Units } from '../units/units';
+import {
+  celsiusToFahrenheit,
+  KM_PER_MILE,
+  KMH_PER_METRE_PER_SECOND,
+  METRES_PER_YARD,
+  type Units,
+} from '../units/units';
 import type { Translate } from './createI18n';
 import type { units as unitWords } from './en/units';
 
@@ -45,7 +51,7 @@ export function createMeasureFormat(t: Translate, { tempUnit, windUnit }: Units)
     number,
     temperature: celsius => `${number(tempUnit === 'C' ? celsius : celsiusToFahrenheit(celsius))}°`,
     speed: metresPerSecond => {
-      const kmh = metresPerSecond * KMH_PER_MS;
+      const kmh = metresPerSecond * KMH_PER_METRE_PER_SECOND;
       return isMetric ? quantity(kmh, 'kmh') : quantity(kmh / KM_PER_MILE, 'mph');
     },
     distance: (km, decimals) =>

@@ -1,6 +1,6 @@
 import type { Wording } from '../i18n/wording';
 import type { Locality } from '../places/place';
-import { KM_PER_MILE, KMH_PER_MS } from '../units/units';
+import { KM_PER_MILE, mphToMetresPerSecond } from '../units/units';
 import { hasExpired, RISK_CATEGORIES, skipsTonight, type Intensity, type Outlook } from './outlook';
 import { riskAt, type PlaceRisk } from './riskAt';
 
@@ -19,7 +19,7 @@ type Hazard = Exclude<Outlook['layer'], 'categorical'>;
 
 const LOWEST_CONTOUR_PCT: Record<Hazard, number> = { tornado: 2, wind: 5, hail: 5, anySevere: 5 };
 const REACH_KM = 25 * KM_PER_MILE;
-const HURRICANE_FORCE_MS = (74 * KM_PER_MILE) / KMH_PER_MS;
+const HURRICANE_FORCE_MPH = 74;
 
 function describeCategory({ category }: PlaceRisk, place: string, { t }: Wording): RiskDescription {
   const level = category === null ? 0 : RISK_CATEGORIES.indexOf(category);
@@ -50,7 +50,8 @@ function describeChance(
 }
 
 export function describeIntensity(hazard: Hazard, intensity: Intensity, { t, format }: Wording): string {
-  return t(`outlooks:hazard.${hazard}.${intensity}`, { gust: format.speed(HURRICANE_FORCE_MS).text });
+  const gust = format.speed(mphToMetresPerSecond(HURRICANE_FORCE_MPH)).text;
+  return t(`outlooks:hazard.${hazard}.${intensity}`, { gust });
 }
 
 /** What an outlook means for a place. One that has run out states no risk, high or low. */

@@ -1,4 +1,4 @@
-import { utcDigits } from '../time/utcDigits';
+import { utcDigits } from '../time/utcText';
 import type { ValidPeriod } from './outlook';
 
 export interface ForecastDiscussion {

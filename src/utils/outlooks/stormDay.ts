@@ -1,10 +1,10 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
+import { DAY_MS, floorToStep, HOUR_MS, MINUTE_MS } from '../time/durations';
 
 const NOON_UTC_MS = 12 * HOUR_MS;
 
 /** Outlooks and storm reports count their days from 12 UTC to 12 UTC. */
 export function stormDayStartMs(timeMs: number): number {
-  return timeMs - ((timeMs - NOON_UTC_MS) % DAY_MS);
+  return floorToStep(timeMs - NOON_UTC_MS, DAY_MS) + NOON_UTC_MS;
 }
 
 /** The first instant from `fromMs` on at which a UTC clock reads HHMM. */

@@ -1,6 +1,6 @@
+import { ramp } from '../numbers/interpolation';
 import type { Air } from './environment';
 import { isKnown } from './isKnown';
-import { ramp } from './ramp';
 
 /** At or under this many J/kg, no storm can grow. */
 export const NO_STORM_CAPE = 25;

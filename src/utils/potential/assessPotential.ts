@@ -1,12 +1,12 @@
 import type { Wording } from '../i18n/wording';
 import { isContiguousUs } from '../outlooks/contiguousUs';
-import { fetchedOf } from '../time/reading';
+import { fetchedOf, lastValue } from '../time/reading';
 import { describeIngredients } from './describeIngredients';
 import { environmentAt } from './environmentAt';
 import { coverageOf, lacksIngredient } from './modelCoverage';
 import { forecastHours } from './modelHour';
 import type { HourScore, PotentialScore } from './potentialScore';
-import { lastValue, type Situation } from './potentialSources';
+import type { Situation } from './potentialSources';
 import { scoreEnvironment } from './score';
 import { FLOOR_SCORE, warningFloor } from './warningFloor';
 

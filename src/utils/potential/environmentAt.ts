@@ -3,9 +3,10 @@ import { isInsideArea } from '../geo/area';
 import { distanceKm } from '../geo/distance';
 import { concernsSevereStorms } from '../outlooks/mesoscaleDiscussion';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
+import { lastValue } from '../time/reading';
 import type { Environment, OfficialSigns } from './environment';
 import { floorToHours, type ModelHour } from './modelHour';
-import { lastValue, type Situation } from './potentialSources';
+import type { Situation } from './potentialSources';
 import { lastsUntil } from './warningFloor';
 
 function watchAt({ alerts }: Situation, timeMs: number): OfficialSigns['watch'] {

@@ -1,6 +1,6 @@
+import { lerp, ramp } from '../numbers/interpolation';
 import type { ModelEnvironment } from './environment';
 import type { ModelHour } from './modelHour';
-import { ramp } from './ramp';
 
 /** In order of time. */
 export type ModelSteps = [ModelHour, ...ModelHour[]];
@@ -13,7 +13,7 @@ export function hourBetween(steps: ModelSteps, timeMs: number): ModelHour {
   const mix = (name: keyof ModelEnvironment): number | null => {
     const from = before.environment[name] ?? null;
     const to = after.environment[name] ?? null;
-    return from === null || to === null ? (from ?? to) : from + share * (to - from);
+    return from === null || to === null ? (from ?? to) : lerp(from, to, share);
   };
   return {
     ...before,

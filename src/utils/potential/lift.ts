@@ -1,8 +1,8 @@
+import { ramp } from '../numbers/interpolation';
 import type { RiskCategory } from '../outlooks/outlook';
 import { airFactors } from './airIngredients';
 import type { Environment, StormSigns } from './environment';
 import { isKnown } from './isKnown';
-import { ramp } from './ramp';
 
 // Every value in this file is our own judgment. The storm cases cannot test them.
 const CATEGORY_LIFT: Record<RiskCategory, number> = {

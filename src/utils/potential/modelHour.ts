@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../time/durations';
+import { floorToStep, HOUR_MS } from '../time/durations';
 import type { ModelEnvironment } from './environment';
 
 export type ModelName = 'hrrr' | 'rdps' | 'gfs' | 'gdps';
@@ -15,7 +15,7 @@ export interface ModelHour {
 
 /** The start of the UTC hour, or of a longer step counted from midnight UTC. */
 export function floorToHours(timeMs: number, stepHours = 1): number {
-  return timeMs - (timeMs % (stepHours * HOUR_MS));
+  return floorToStep(timeMs, stepHours * HOUR_MS);
 }
 
 /** The starts of the hour that holds this instant and of the five after it. */

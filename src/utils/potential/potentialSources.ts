@@ -3,7 +3,7 @@ import type { MesoscaleDiscussion } from '../outlooks/mesoscaleDiscussion';
 import type { PlaceRisk } from '../outlooks/riskAt';
 import type { StormReport } from '../outlooks/stormReport';
 import type { Place } from '../places/place';
-import { fetchedOf, type ReadingState } from '../time/reading';
+import type { ReadingState } from '../time/reading';
 import type { ModelHour } from './modelHour';
 
 /** Each is read apart from the others. Those that were not asked for, or do not cover the place, are left out. */
@@ -21,8 +21,4 @@ export interface Situation {
   sources: PotentialSources;
   alerts: AlertSummary;
   nowMs: number;
-}
-
-export function lastValue<Value>(source: ReadingState<Value> | undefined): Value | undefined {
-  return source && fetchedOf(source)?.value;
 }

@@ -1,3 +1,4 @@
+import { clamp } from '../numbers/interpolation';
 import { airSubScores } from './airIngredients';
 import type { Environment } from './environment';
 import { isKnown } from './isKnown';
@@ -45,5 +46,5 @@ export function scoreEnvironment(inputs: Environment): EnvironmentScore {
     reports: inputs.reports ? (weighReports(inputs.reports)[0]?.sub ?? 0) : null,
   };
   const unrounded = 1 + 9 * weightedSum(subScores);
-  return { score: Math.min(Math.max(Math.round(unrounded), 1), 10), unrounded, subScores };
+  return { score: clamp(Math.round(unrounded), 1, 10), unrounded, subScores };
 }

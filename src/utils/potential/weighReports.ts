@@ -1,6 +1,6 @@
+import { ramp } from '../numbers/interpolation';
 import type { ReportKind } from '../outlooks/stormReport';
 import type { NearbyReport } from './environment';
-import { ramp } from './ramp';
 
 // Our own judgment: a report counts in full within 40 km and an hour, and fades to nothing at these.
 export const REPORT_REACH_KM = 150;

@@ -1,4 +1,4 @@
-import { clampFraction } from './span';
+import { ramp } from '../numbers/interpolation';
 
 /** El Reno 2013, the widest on record. */
 const WIDEST_M = 4200;
@@ -21,7 +21,7 @@ export interface Funnel {
 }
 
 function ease(from: number, to: number, life: number): number {
-  const share = clampFraction((life - from) / (to - from));
+  const share = ramp(life, from, to);
   return share * share * (3 - 2 * share);
 }
 

@@ -1,9 +1,10 @@
 import { distanceKm } from '../geo/distance';
 import { toPoint, toPosition, type Point, type Position } from '../geo/point';
+import { lerp, ramp } from '../numbers/interpolation';
 import type { TornadoEvent } from '../tornadoes/tornado';
 import { tornadoPath } from '../tornadoes/tornadoPath';
 import { groundTimeMs } from './groundTime';
-import { clampFraction, progressAt, type Span } from './span';
+import { progressAt, type Span } from './span';
 
 /** A vertex of a path, and how far along the path it lies. */
 export interface Waypoint extends Point {
@@ -35,8 +36,8 @@ export function pointAtKm({ waypoints }: Passage, km: number): Point {
   let [from] = waypoints;
   for (const to of waypoints) {
     if (to.km > Math.max(km, 0)) {
-      const share = clampFraction((km - from.km) / (to.km - from.km));
-      return { lat: from.lat + (to.lat - from.lat) * share, lon: from.lon + (to.lon - from.lon) * share };
+      const share = ramp(km, from.km, to.km);
+      return { lat: lerp(from.lat, to.lat, share), lon: lerp(from.lon, to.lon, share) };
     }
     from = to;
   }
@@ -52,7 +53,7 @@ export function pointAtTime(passage: Passage, timeMs: number): Point {
 }
 
 export function timeAtKm({ startMs, endMs, lengthKm }: Passage, km: number): number {
-  return lengthKm === 0 ? startMs : startMs + (endMs - startMs) * clampFraction(km / lengthKm);
+  return lengthKm === 0 ? startMs : lerp(startMs, endMs, ramp(km, 0, lengthKm));
 }
 
 /** From the touchdown to where the tornado is at a time. */

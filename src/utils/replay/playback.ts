@@ -1,5 +1,5 @@
+import { clamp } from '../numbers/interpolation';
 import { MINUTE_MS } from '../time/durations';
-import { clampFraction } from './span';
 import type { Timeline } from './timeline';
 
 /** Multiples of real time, slowest first. */
@@ -28,7 +28,7 @@ export function playheadAt(
   { playMs }: Timeline,
   nowMs: number,
 ): number {
-  return sinceMs === null ? fraction : clampFraction(fraction + ((nowMs - sinceMs) * speed) / playMs);
+  return sinceMs === null ? fraction : clamp(fraction + ((nowMs - sinceMs) * speed) / playMs, 0, 1);
 }
 
 /** How long playing on from a place takes to reach the end. */

@@ -1,15 +1,13 @@
+import { ramp } from '../numbers/interpolation';
+
 export interface Span {
   startMs: number;
   endMs: number;
 }
 
-export function clampFraction(fraction: number): number {
-  return Math.min(1, Math.max(0, fraction));
-}
-
 /** How much of a span has passed, from 0 to 1. One with no length passes all at once. */
 export function progressAt({ startMs, endMs }: Span, timeMs: number): number {
-  return timeMs >= endMs ? 1 : clampFraction((timeMs - startMs) / (endMs - startMs));
+  return timeMs >= endMs ? 1 : ramp(timeMs, startMs, endMs);
 }
 
 /** The same time in order and without overlaps. Gaps of up to `bridgedMs` are closed. */

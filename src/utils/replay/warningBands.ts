@@ -1,5 +1,6 @@
 import type { HistoricWarning } from './historicWarning';
-import { mergeSpans, progressAt, type Span } from './span';
+import { progressAt, type Span } from './span';
+import { spansInForce } from './warnings/inForce';
 import { WARNING_LEVELS, warningLevel, type WarningLevel } from './warnings/warningLevel';
 
 export interface WarningBand {
@@ -15,10 +16,8 @@ export function warningBands(warnings: HistoricWarning[], replay: Span): Warning
   );
   return WARNING_LEVELS.map(level => ({
     level,
-    stretches: mergeSpans(
-      during
-        .filter(warning => warning.kind === level || warningLevel(warning) === level)
-        .map(({ issuedMs, expiresMs }) => ({ startMs: issuedMs, endMs: expiresMs })),
+    stretches: spansInForce(
+      during.filter(warning => warning.kind === level || warningLevel(warning) === level),
     ).map(({ startMs, endMs }) => ({
       from: startMs <= replay.startMs ? 0 : progressAt(replay, startMs),
       to: progressAt(replay, endMs),

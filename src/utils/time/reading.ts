@@ -43,6 +43,16 @@ export function fetchedOf<T>(state: ReadingState<T>): Fetched<T> | null {
   return state.status === 'loading' || state.status === 'failed' ? null : state;
 }
 
+/** The value on hand, however old. */
+export function lastValue<T>(state: ReadingState<T> | undefined): T | undefined {
+  return state && fetchedOf(state)?.value;
+}
+
+/** Changes the value, if there is one, and keeps its status, age and failure. */
+export function mapValue<T, U>(state: ReadingState<T>, change: (value: T) => U): ReadingState<U> {
+  return 'value' in state ? { ...state, value: change(state.value) } : state;
+}
+
 export function failureOf(state: ReadingState<unknown>): SourceFailure | null {
   return state.status === 'stale' || state.status === 'failed' ? state.failure : null;
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from './durations';
+import { DAY_MS, floorToStep, MINUTE_MS } from './durations';
 import { zoneRuleAt, type ZoneRule } from './zones';
 
 /** A stretch of time through which a zone keeps one rule. */
@@ -26,7 +26,7 @@ function spanFrom(fromMs: number, timeZone: string): ZoneSpan {
 /** A zone's rules from yesterday until at least a year from now. */
 export function zoneSpansAhead(timeZone: string, nowMs: number): ZoneSpan[] {
   const spans: ZoneSpan[] = [];
-  for (let fromMs = nowMs - (nowMs % STEP_MS) - DAY_MS; fromMs < nowMs + YEAR_MS;) {
+  for (let fromMs = floorToStep(nowMs, STEP_MS) - DAY_MS; fromMs < nowMs + YEAR_MS;) {
     const span = spanFrom(fromMs, timeZone);
     spans.push(span);
     fromMs = span.toMs;

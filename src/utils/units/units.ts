@@ -9,7 +9,7 @@ export interface Units {
 
 export const KM_PER_MILE = 1.609344;
 export const METRES_PER_YARD = 0.9144;
-export const KMH_PER_MS = 3.6;
+export const KMH_PER_METRE_PER_SECOND = 3.6;
 
 const CUSTOMARY_REGIONS = ['US', 'PR', 'VI', 'GU', 'AS', 'MP'];
 
@@ -19,6 +19,14 @@ export function celsiusToFahrenheit(celsius: number): number {
 
 export function fahrenheitToCelsius(fahrenheit: number): number {
   return (fahrenheit - 32) / 1.8;
+}
+
+export function kmhToMetresPerSecond(kmh: number): number {
+  return kmh / KMH_PER_METRE_PER_SECOND;
+}
+
+export function mphToMetresPerSecond(mph: number): number {
+  return kmhToMetresPerSecond(mph * KM_PER_MILE);
 }
 
 /** First-run units for a device's ISO 3166 region. */

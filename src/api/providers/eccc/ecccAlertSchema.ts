@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { AlertMessage, Severity } from '../../../utils/alerts/alert';
-import { areaSchema, instantSchema, orNull, wordsSchema } from '../wireSchemas';
+import { areaSchema, instantOrNull, orNull, wordsOrNull, wordsSchema } from '../wireSchemas';
 
 /** One area's part of an alert. */
 interface EcccAlertPart {
@@ -9,26 +9,24 @@ interface EcccAlertPart {
   hasEnded: boolean;
 }
 
-const words = orNull(wordsSchema);
 const keyword = orNull(v.pipe(wordsSchema, v.toLowerCase()));
-const instant = orNull(instantSchema);
 
 const featureSchema = v.object({
-  id: words,
+  id: wordsOrNull,
   geometry: orNull(areaSchema),
   properties: v.object({
-    id: words,
+    id: wordsOrNull,
     alert_name_en: wordsSchema,
-    alert_code: words,
+    alert_code: wordsOrNull,
     alert_type: keyword,
-    alert_text_en: words,
+    alert_text_en: wordsOrNull,
     status_en: keyword,
     risk_colour_en: keyword,
-    feature_name_en: words,
-    publication_datetime: instant,
-    validity_datetime: instant,
-    event_end_datetime: instant,
-    expiration_datetime: instant,
+    feature_name_en: wordsOrNull,
+    publication_datetime: instantOrNull,
+    validity_datetime: instantOrNull,
+    event_end_datetime: instantOrNull,
+    expiration_datetime: instantOrNull,
   }),
 });
 

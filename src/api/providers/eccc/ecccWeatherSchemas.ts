@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { KMH_PER_MS } from '../../../utils/units/units';
+import { kmhToMetresPerSecond } from '../../../utils/units/units';
 import type { AgencyWeather, WeatherSample } from '../../../utils/weather/currentWeather';
-import { instantSchema, orNull, wordsSchema } from '../wireSchemas';
+import { instantSchema, orNull, wordsOrNull, wordsSchema } from '../wireSchemas';
 import { ecccCondition } from './ecccCondition';
 
 /** The English half of a bilingual value. */
@@ -43,7 +43,7 @@ const sampleSchema = v.pipe(
     return {
       timeMs: timestamp,
       tempC: temperature,
-      windMs: windKmh === null ? null : windKmh / KMH_PER_MS,
+      windMs: windKmh === null ? null : kmhToMetresPerSecond(windKmh),
       windFromDeg: wind?.bearing ?? null,
       humidityPct: relativeHumidity,
       symbol: ecccCondition(iconCode?.value ?? null, condition),
@@ -66,7 +66,7 @@ export const cityPageSchema = v.pipe(
 
 export const siteSchema = v.pipe(
   v.object({
-    id: orNull(wordsSchema),
+    id: wordsOrNull,
     properties: orNull(v.object({ identifier: wordsSchema })),
     geometry: v.object({ coordinates: v.tuple([v.number(), v.number()]) }),
   }),

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Point } from '../../../utils/geo/point';
+import { utcSecond } from '../../../utils/time/utcText';
 import type { Transport } from '../../transport/transport';
 import { withQuery } from '../../transport/withQuery';
 import { instantSchema } from '../wireSchemas';
@@ -30,9 +31,6 @@ const replySchema = v.object({
   ]),
 });
 
-/** GeoMet refuses a time with milliseconds. */
-const wholeSeconds = (timeMs: number): string => new Date(timeMs).toISOString().replace('.000', '');
-
 /** One layer at one time, which is all that GeoMet gives in a reply. */
 export async function fetchGeometValue(transport: Transport, query: GeometQuery): Promise<GeometValue> {
   const { lat, lon } = query.point;
@@ -52,8 +50,8 @@ export async function fetchGeometValue(transport: Transport, query: GeometQuery)
     I: 1,
     J: 1,
     INFO_FORMAT: 'application/json',
-    TIME: wholeSeconds(query.timeMs),
-    ...(query.runMs !== undefined && { DIM_REFERENCE_TIME: wholeSeconds(query.runMs) }),
+    TIME: utcSecond(query.timeMs),
+    ...(query.runMs !== undefined && { DIM_REFERENCE_TIME: utcSecond(query.runMs) }),
   });
   const [{ properties }] = (await transport.json(address, replySchema, MAX_BYTES)).features;
   return { amount: properties.value, runMs: properties.dim_reference_time };

@@ -1,6 +1,7 @@
 import { roundPoint } from '../../../utils/geo/point';
 import type { Span } from '../../../utils/replay/span';
 import type { Leg } from '../../../utils/replay/warnings/warningSearch';
+import { utcSecond } from '../../../utils/time/utcText';
 import { withQuery } from '../../transport/withQuery';
 import type { PolygonRow } from './polygonRows';
 
@@ -20,11 +21,6 @@ const CALL_SIGNS: Partial<Record<string, string>> = {
   HFO: 'PHFO',
   JSJ: 'TJSJ',
 };
-
-/** The service ignores a zone offset instead of converting it, so times always go in UTC. */
-function utcSecond(timeMs: number): string {
-  return `${new Date(timeMs).toISOString().slice(0, 19)}Z`;
-}
 
 /** A warning's number as its VTEC code has it. */
 export function vtecNumber(number: number): string {

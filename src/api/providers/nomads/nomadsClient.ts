@@ -1,7 +1,7 @@
 import type { Point } from '../../../utils/geo/point';
 import type { ModelHour } from '../../../utils/potential/modelHour';
 import { HOUR_MS } from '../../../utils/time/durations';
-import { utcDigits } from '../../../utils/time/utcDigits';
+import { utcDigits } from '../../../utils/time/utcText';
 import { SourceError } from '../../transport/SourceError';
 import type { Transport } from '../../transport/transport';
 import { withQuery } from '../../transport/withQuery';

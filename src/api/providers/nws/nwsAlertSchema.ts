@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { SEVERITIES, type AlertMessage, type AlertTag } from '../../../utils/alerts/alert';
-import { areaSchema, instantSchema, orNull, wordsSchema } from '../wireSchemas';
+import { areaSchema, instantOrNull, orNull, wordsOrNull, wordsSchema } from '../wireSchemas';
 
 /** A message, and what decides whether it is shown. */
 export interface NwsAlert {
@@ -13,15 +13,13 @@ export interface NwsAlert {
   renewByMs: number | null;
 }
 
-const words = orNull(wordsSchema);
-const instant = orNull(instantSchema);
 const keyword = v.pipe(v.string(), v.toLowerCase());
 const parameter = v.fallback(v.array(v.string()), []);
 
 const featureSchema = v.object({
   geometry: orNull(areaSchema),
   properties: v.object({
-    id: words,
+    id: wordsOrNull,
     event: wordsSchema,
     status: v.fallback(
       v.pipe(keyword, v.picklist(['actual', 'exercise', 'system', 'test', 'draft'])),
@@ -29,16 +27,16 @@ const featureSchema = v.object({
     ),
     messageType: v.fallback(keyword, 'alert'),
     severity: v.fallback(v.pipe(keyword, v.picklist(SEVERITIES)), 'unknown'),
-    senderName: words,
-    headline: words,
-    description: words,
-    instruction: words,
-    areaDesc: words,
-    sent: instant,
-    effective: instant,
-    onset: instant,
-    expires: instant,
-    ends: instant,
+    senderName: wordsOrNull,
+    headline: wordsOrNull,
+    description: wordsOrNull,
+    instruction: wordsOrNull,
+    areaDesc: wordsOrNull,
+    sent: instantOrNull,
+    effective: instantOrNull,
+    onset: instantOrNull,
+    expires: instantOrNull,
+    ends: instantOrNull,
     references: v.fallback(v.array(v.object({ identifier: v.string() })), []),
     parameters: orNull(
       v.object({ VTEC: parameter, tornadoDamageThreat: parameter, tornadoDetection: parameter }),

@@ -1,22 +1,20 @@
 import * as v from 'valibot';
 import { compassBearingDeg } from '../../../utils/geo/compass';
-import { fahrenheitToCelsius, KM_PER_MILE, KMH_PER_MS } from '../../../utils/units/units';
+import { fahrenheitToCelsius, kmhToMetresPerSecond, mphToMetresPerSecond } from '../../../utils/units/units';
 import type { WeatherSample } from '../../../utils/weather/currentWeather';
-import { instantSchema, orNull, readEach, wordsSchema } from '../wireSchemas';
+import { instantSchema, orNull, readEach, wordsOrNull } from '../wireSchemas';
 import { nwsCondition } from './nwsCondition';
 
 type Conversions = Map<string, (value: number) => number>;
-
-const fromKmh = (kmh: number): number => kmh / KMH_PER_MS;
 
 const TO_CELSIUS: Conversions = new Map([
   ['degC', celsius => celsius],
   ['degF', fahrenheitToCelsius],
 ]);
 const TO_METRES_PER_SECOND: Conversions = new Map([
-  ['km_h-1', fromKmh],
-  ['km/h', fromKmh],
-  ['mph', mph => fromKmh(mph * KM_PER_MILE)],
+  ['km_h-1', kmhToMetresPerSecond],
+  ['km/h', kmhToMetresPerSecond],
+  ['mph', mphToMetresPerSecond],
 ]);
 
 /** Null for a unit that is not in the table: a guess could be far off. */
@@ -46,8 +44,6 @@ const speedInWords = v.pipe(
   }),
 );
 
-const words = orNull(wordsSchema);
-
 const periodSchema = v.pipe(
   v.object({
     startTime: instantSchema,
@@ -64,8 +60,8 @@ const periodSchema = v.pipe(
     windSpeed: orNull(v.union([speedInWords, quantity(TO_METRES_PER_SECOND)])),
     windDirection: orNull(v.pipe(v.string(), v.transform(compassBearingDeg))),
     relativeHumidity: plainValue,
-    icon: words,
-    shortForecast: words,
+    icon: wordsOrNull,
+    shortForecast: wordsOrNull,
   }),
   v.transform((period): WeatherSample => ({
     timeMs: period.startTime,
@@ -93,8 +89,8 @@ export const observationSchema = v.pipe(
       windSpeed: orNull(quantity(TO_METRES_PER_SECOND)),
       windDirection: plainValue,
       relativeHumidity: plainValue,
-      icon: words,
-      textDescription: words,
+      icon: wordsOrNull,
+      textDescription: wordsOrNull,
     }),
   }),
   v.transform(({ properties: observed }): WeatherSample => ({

@@ -1,3 +1,4 @@
+import { utcSecond } from '../../../utils/time/utcText';
 import type { RadarService, TileLayer } from '../../mapPorts';
 import type { Transport } from '../../transport/transport';
 import { withQuery } from '../../transport/withQuery';
@@ -13,7 +14,7 @@ export async function fetchRadarTimes(transport: Transport, service: RadarServic
   return parseRadarTimes(await transport.text(url));
 }
 
-/** The tile template of one frame. GeoMet refuses a time with milliseconds. */
+/** The tile template of one frame. */
 export function liveRadarAddress({ address }: TileLayer, timeMs: number): string {
-  return address.replace('{time}', new Date(timeMs).toISOString().replace('.000', ''));
+  return address.replace('{time}', utcSecond(timeMs));
 }

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../../utils/time/durations';
+import { utcDigits } from '../../../utils/time/utcText';
 import type { TornadoRecord } from '../../../utils/tornadoes/tornado';
 import type { TileLayer } from '../../mapPorts';
 
@@ -23,7 +24,7 @@ export function hasPastRadar({
 
 /** The tile templates that may hold a frame, in the order to try them. */
 export function pastRadarAddresses({ address }: TileLayer, frameMs: number): string[] {
-  const time = new Date(frameMs).toISOString().replace(/\D/g, '').slice(0, 'YYYYMMDDHHMM'.length);
+  const time = utcDigits(frameMs);
   return PRODUCTS.filter(({ sinceMs }) => frameMs >= sinceMs).map(({ name }) =>
     address.replace('{product}', name).replace('{time}', time),
   );

@@ -3,7 +3,7 @@ import { reflow } from '../../../utils/alerts/reflow';
 import type { MesoscaleDiscussion } from '../../../utils/outlooks/mesoscaleDiscussion';
 import { nextClockTimeMs } from '../../../utils/outlooks/stormDay';
 import type { Transport } from '../../transport/transport';
-import { areaSchema, instantSchema, orNull, wordsSchema } from '../wireSchemas';
+import { areaSchema, instantSchema, wordsOrNull } from '../wireSchemas';
 import { fetchSpcFile, mapServiceAddress } from './spcSite';
 
 const MESONET_ADDRESS = 'https://mesonet.agron.iastate.edu/api/1/nws/spc_mcd.geojson?hours=6';
@@ -50,7 +50,7 @@ const mesonetFeature = v.pipe(
       num: v.number(),
       issue: instantSchema,
       expire: instantSchema,
-      concerning: orNull(wordsSchema),
+      concerning: wordsOrNull,
     }),
     geometry: areaSchema,
   }),

@@ -1,5 +1,5 @@
 import type { Outlook, OutlookProduct } from '../../../utils/outlooks/outlook';
-import { utcDigits } from '../../../utils/time/utcDigits';
+import { utcDigits } from '../../../utils/time/utcText';
 import type { Transport } from '../../transport/transport';
 import { readOutlookFeatures, toOutlook, type OutlookFeature } from './parseOutlook';
 import { fetchSpcFile, mapServiceAddress } from './spcSite';

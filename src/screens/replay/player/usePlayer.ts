@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
+import { clamp } from '../../../utils/numbers/interpolation';
 import { openingSpeed, playheadAt, type Playback } from '../../../utils/replay/playback';
-import { clampFraction } from '../../../utils/replay/span';
 import { clockStepMs, timeAtFraction, type Timeline } from '../../../utils/replay/timeline';
 import { subscribeToAppState } from '../../shared/hooks/useIsForeground';
 import { useServices } from '../../shared/services';
@@ -54,7 +54,7 @@ export function usePlayer(timeline: Timeline, speeds: readonly number[], linkedF
     setState(({ playback, isPlaying: wasPlaying }) => {
       const { isPlaying = wasPlaying, speed = playback.speed } = to;
       const playhead = playheadAt(playback, timeline, nowMs);
-      const fraction = clampFraction(to.move?.(playhead) ?? playhead);
+      const fraction = clamp(to.move?.(playhead) ?? playhead, 0, 1);
       const sinceMs = isPlaying && !to.isHeld ? nowMs : null;
       return { playback: { fraction, sinceMs, speed }, isPlaying, fraction };
     });

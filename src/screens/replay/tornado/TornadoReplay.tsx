@@ -7,7 +7,7 @@ import { timelineOf } from '../../../utils/replay/timeline';
 import { warningBands } from '../../../utils/replay/warningBands';
 import { strongestOver } from '../../../utils/replay/warnings/inForce';
 import { withUntimedUpdates } from '../../../utils/replay/warnings/untimedUpdates';
-import { fetchedOf } from '../../../utils/time/reading';
+import { lastValue } from '../../../utils/time/reading';
 import type { TornadoEvent } from '../../../utils/tornadoes/tornado';
 import { tornadoTitle } from '../../../utils/tornadoes/tornadoWording';
 import { Fill } from '../../shared/components/Fill';
@@ -44,7 +44,7 @@ export function TornadoReplay({ event, linkedFraction, mode, onModeChange }: Pro
   const timeline = useMemo(() => timelineOf([passage]), [passage]);
   const player = usePlayer(timeline, SPEEDS.tornado, linkedFraction);
   const reading = useHistoricWarnings(event);
-  const warnings = fetchedOf(reading.state)?.value ?? NONE_YET;
+  const warnings = lastValue(reading.state) ?? NONE_YET;
   const scene = useTornadoScene(event, passage, warnings, mode === '3d');
 
   const { timeMs } = player;

@@ -4,7 +4,7 @@ import { clockStepMs, type Timeline } from '../../../utils/replay/timeline';
 import { SECOND_MS } from '../../../utils/time/durations';
 import type { TornadoEvent } from '../../../utils/tornadoes/tornado';
 import { tornadoPath } from '../../../utils/tornadoes/tornadoPath';
-import { KMH_PER_MS } from '../../../utils/units/units';
+import { kmhToMetresPerSecond } from '../../../utils/units/units';
 import { clockFigure, NO_FIGURE } from '../player/clockFigure';
 import type { PanelWords } from '../player/PlayerPanel';
 
@@ -43,7 +43,7 @@ export function panelWords(
 /** What the replay shows that the record does not hold. */
 export function recordGaps({ t, format }: Wording, event: TornadoEvent): string[] {
   const hasPath = tornadoPath(event).length > 1;
-  const speed = format.speed(ASSUMED_SPEED_KMH / KMH_PER_MS).text;
+  const speed = format.speed(kmhToMetresPerSecond(ASSUMED_SPEED_KMH)).text;
   return [
     !hasPath && t('replay:note.touchdownOnly'),
     event.isStartEstimated && t('replay:note.estimatedStart'),

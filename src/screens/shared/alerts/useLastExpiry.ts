@@ -1,4 +1,4 @@
-import type { AlertMessage } from '../../../utils/alerts/alert';
+import { possibleEndsMs, type AlertMessage } from '../../../utils/alerts/alert';
 import { useClockSelector } from '../hooks/useClockSelector';
 
 /**
@@ -6,6 +6,6 @@ import { useClockSelector } from '../hooks/useClockSelector';
  * so it serves as a clock that ticks only when one of them expires.
  */
 export function useLastExpiry(messages: AlertMessage[]): number {
-  const endsMs = messages.flatMap(({ expiresMs, lapsesMs }) => [expiresMs ?? 0, lapsesMs ?? 0]);
+  const endsMs = messages.flatMap(possibleEndsMs);
   return useClockSelector(nowMs => Math.max(0, ...endsMs.filter(endMs => endMs <= nowMs)));
 }

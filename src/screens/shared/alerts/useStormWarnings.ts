@@ -3,6 +3,7 @@ import { activeAlerts } from '../../../utils/alerts/activeAlerts';
 import type { Alert } from '../../../utils/alerts/alert';
 import { messagesOf } from '../../../utils/alerts/alertReadings';
 import type { Place } from '../../../utils/places/place';
+import { mapValue } from '../../../utils/time/reading';
 import type { LiveReading } from '../hooks/useFeed';
 import { useLastExpiry } from './useLastExpiry';
 import { useWarningsAround } from './useWarningsAround';
@@ -14,7 +15,7 @@ export function useStormWarnings(place: Place, isWanted = true): LiveReading<Ale
   return {
     ...controls,
     state: useMemo(
-      () => ('value' in state ? { ...state, value: activeAlerts(state.value, place.id, asOfMs) } : state),
+      () => mapValue(state, messages => activeAlerts(messages, place.id, asOfMs)),
       [state, place.id, asOfMs],
     ),
   };

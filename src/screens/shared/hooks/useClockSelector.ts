@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { SECOND_MS } from '../../../utils/time/durations';
+import { floorToStep, SECOND_MS } from '../../../utils/time/durations';
 import { useServices } from '../services';
 import { subscribeToAppState } from './useIsForeground';
 
@@ -23,5 +23,5 @@ export function useClockSelector<T extends string | number | boolean | null>(
 
 /** The time, rounded down to a step. */
 export function useNow(stepMs: number): number {
-  return useClockSelector(nowMs => nowMs - (nowMs % stepMs));
+  return useClockSelector(nowMs => floorToStep(nowMs, stepMs));
 }

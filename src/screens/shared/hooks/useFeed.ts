@@ -29,7 +29,7 @@ export function useFeed<Subject, Value>(
 
   const fetched = fetchedOf(state);
   const failure = failureOf(state);
-  const retryMs = failure?.kind === 'notCovered' ? feed.freshMs : (feed.retryMs ?? MINUTE_MS);
+  const retryMs = failure?.kind === 'notCovered' ? feed.freshMs : MINUTE_MS;
   const band = useClockSelector(nowMs => fetched && ageBand(fetched, lifetimeOf(feed, fetched), nowMs));
   const hasWaited = useClockSelector(
     nowMs => checkedAtMs === null || Math.abs(nowMs - checkedAtMs) >= retryMs,

@@ -5,7 +5,7 @@ import { selectReading } from '../../../store/checkFeed';
 import { useAppSelector } from '../../../store/hooks';
 import type { Place } from '../../../utils/places/place';
 import { MINUTE_MS } from '../../../utils/time/durations';
-import { failureOf } from '../../../utils/time/reading';
+import { failureOf, mapValue } from '../../../utils/time/reading';
 import { weatherAt } from '../../../utils/weather/weatherAt';
 import type { WeatherSnapshot } from '../../../utils/weather/weatherSnapshot';
 import { useNow } from '../hooks/useClockSelector';
@@ -24,10 +24,7 @@ export function useWeather(place: Place): LiveReading<WeatherSnapshot> {
   }, [isInDoubt, place.lat, place.lon]);
 
   return {
-    state: useMemo(
-      () => ('value' in state ? { ...state, value: weatherAt(state.value, place, nowMs) } : state),
-      [state, place, nowMs],
-    ),
+    state: useMemo(() => mapValue(state, weather => weatherAt(weather, place, nowMs)), [state, place, nowMs]),
     isChecking,
     refresh,
   };

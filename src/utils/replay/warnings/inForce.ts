@@ -1,6 +1,7 @@
 import { isInsideArea } from '../../geo/area';
 import type { Point } from '../../geo/point';
 import type { HistoricWarning } from '../historicWarning';
+import { mergeSpans, type Span } from '../span';
 import { weakestFirst, type WarningTags } from './warningLevel';
 
 type Timed = Pick<HistoricWarning, 'issuedMs' | 'expiresMs'>;
@@ -29,4 +30,9 @@ export function strongestOver<Warning extends Timed & WarningTags & Pick<Histori
       .reverse()
       .find(({ polygon }) => isInsideArea(point, polygon)) ?? null
   );
+}
+
+/** The stretches of time in which at least one of the warnings was in force, in order. */
+export function spansInForce(warnings: Timed[]): Span[] {
+  return mergeSpans(warnings.map(({ issuedMs, expiresMs }) => ({ startMs: issuedMs, endMs: expiresMs })));
 }

@@ -3,8 +3,7 @@ import type { Point } from '../../geo/point';
 import { MINUTE_MS } from '../../time/durations';
 import type { HistoricWarning } from '../historicWarning';
 import { pointAtKm, timeAtKm, type Passage } from '../passage';
-import { mergeSpans } from '../span';
-import { strongestOver } from './inForce';
+import { spansInForce, strongestOver } from './inForce';
 import { withUntimedUpdates } from './untimedUpdates';
 import { SEARCH_MARGIN_MS } from './warningSearch';
 
@@ -28,10 +27,10 @@ export function leadTime(
   { point, timeMs }: Arrival,
   touchdownMs: number,
 ): LeadTime {
-  const cover = mergeSpans(
-    withUntimedUpdates(warnings)
-      .filter(({ kind, polygon }) => kind === 'tornado' && isInsideArea(point, polygon))
-      .map(({ issuedMs, expiresMs }) => ({ startMs: issuedMs, endMs: expiresMs })),
+  const cover = spansInForce(
+    withUntimedUpdates(warnings).filter(
+      ({ kind, polygon }) => kind === 'tornado' && isInsideArea(point, polygon),
+    ),
   ).find(({ endMs }) => endMs > timeMs);
 
   if (cover === undefined || cover.startMs > timeMs + SEARCH_MARGIN_MS) return { status: 'unwarned' };

@@ -8,6 +8,7 @@ import { alertColors } from '../shared/alerts/alertColors';
 import { useWording } from '../shared/hooks/useWording';
 import { MapView } from '../shared/map/MapView';
 import type { MapScene } from '../shared/map/protocol';
+import { placeMarker } from '../shared/places/placeMarker';
 import { radius, useTheme } from '../shared/theme/theme';
 
 interface Props {
@@ -23,7 +24,7 @@ export function AlertMap({ alert, polygon, place }: Props): ReactNode {
     (): MapScene => ({
       frame: boundsOf([...polygon.flat(2), toPosition(place)]),
       areas: [{ id: 'alert', area: polygon, fill, fillOpacity: 0.2, stroke, width: 2 }],
-      markers: [{ id: 'place', point: place, look: 'place', label: place.name }],
+      markers: [placeMarker(place)],
     }),
     [polygon, place, fill, stroke],
   );

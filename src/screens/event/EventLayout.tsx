@@ -1,9 +1,11 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { clamp } from '../../utils/numbers/interpolation';
 import { Divider } from '../shared/components/Divider';
 import { ExpandingSheet } from '../shared/components/ExpandingSheet';
 import { Fill } from '../shared/components/Fill';
+import { useMeasured } from '../shared/hooks/useMeasured';
 import { size, spacing } from '../shared/theme/theme';
 
 /** On a small phone the map takes more than its share, or its buttons and legend would cover it. */
@@ -19,13 +21,13 @@ interface Props {
 export function EventLayout({ map, heading, footer, children }: PropsWithChildren<Props>): ReactNode {
   const buttonsHeight = useSafeAreaInsets().top + size.touchTarget + spacing.lg;
   // The window is only a first guess, so that the record need not wait for a layout.
-  const [height, setHeight] = useState(useWindowDimensions().height);
+  const [height, measureHeight] = useMeasured('height', useWindowDimensions().height);
   const [isExpanded, setIsExpanded] = useState(false);
   const mapHeight = Math.round(
-    Math.min(Math.max(height * MAP_HEIGHT.share, MAP_HEIGHT.min), height * MAP_HEIGHT.maxShare),
+    clamp(height * MAP_HEIGHT.share, MAP_HEIGHT.min, height * MAP_HEIGHT.maxShare),
   );
   return (
-    <Fill onLayout={({ nativeEvent: { layout } }) => setHeight(layout.height || height)}>
+    <Fill onLayout={measureHeight}>
       <View style={{ height: mapHeight }}>{map}</View>
       <ExpandingSheet
         restingHeight={height - mapHeight}

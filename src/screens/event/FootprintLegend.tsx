@@ -4,6 +4,7 @@ import { RatingBadge } from '../shared/components/RatingBadge';
 import { Row } from '../shared/components/Row';
 import { Text } from '../shared/components/Text';
 import { useWording } from '../shared/hooks/useWording';
+import { floatingPlate } from '../shared/theme/plates';
 import { radius, readableColumn, spacing, themedStyles } from '../shared/theme/theme';
 import { bandRating } from './eventWords';
 
@@ -39,9 +40,7 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingLeft: spacing.sm + 2,
     paddingRight: spacing.sm,
     borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.floating,
+    ...floatingPlate(colors),
   },
   caption: { flexShrink: 1 },
   badges: { gap: 2 },

@@ -7,7 +7,8 @@ import { ratingLevel } from '../../utils/tornadoes/rating';
 import { SEARCH_RADIUS_KM } from '../../utils/tornadoes/searchRadius';
 import type { TornadoEvent } from '../../utils/tornadoes/tornado';
 import { tornadoPath } from '../../utils/tornadoes/tornadoPath';
-import type { MapMarker, MapScene } from '../shared/map/protocol';
+import type { MapScene } from '../shared/map/protocol';
+import { placeMarker } from '../shared/places/placeMarker';
 import { ratingLineColor } from '../shared/theme/ratingColors';
 import type { Scheme } from '../shared/theme/theme';
 import { endMarkers, peakMarkers } from './eventMarkers';
@@ -36,7 +37,7 @@ export function eventScene(wording: Wording, event: TornadoEvent, scheme: Scheme
   const damage = footprint.flatMap(band => band.area.flat(2));
   // The line would hide the bands, so it is drawn only where they do not show the whole way.
   const isTraced = damage.length > 0 && extentKm(damage) >= TRACED_SHARE * extentKm(line);
-  const places: MapMarker[] = place ? [{ id: 'place', look: 'place', point: place, label: place.name }] : [];
+  const places = place ? [placeMarker(place)] : [];
   const framed = places
     .map(({ point }) => point)
     .filter(point => distanceToPathKm(point, line) <= SEARCH_RADIUS_KM.standard);

@@ -35,7 +35,7 @@ export function dateAndTime(wording: Wording, record: TornadoRecord): string {
 export function endNames(t: Translate, record: TornadoRecord): { start: string; end: string } {
   return {
     start: t(record.isStartEstimated ? 'event:estimatedStart' : 'event:start'),
-    end: t(record.isEndEstimated ? 'event:estimatedEnd' : 'event:end'),
+    end: t(record.isEndEstimated ? 'tornadoes:note.estimatedEnd' : 'event:end'),
   };
 }
 

@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Bar } from '../../utils/tornadoes/chartBars';
 import { Text } from '../shared/components/Text';
+import { useMeasured } from '../shared/hooks/useMeasured';
 import { useWording } from '../shared/hooks/useWording';
 import { themedStyles } from '../shared/theme/theme';
 
@@ -20,7 +21,7 @@ const TICK_CHAR_WIDTH = 7;
 export function BarChart({ label, bars, height }: Props): ReactNode {
   const { t, format } = useWording();
   const styles = useStyles();
-  const [width, setWidth] = useState(Infinity);
+  const [width, measureWidth] = useMeasured('width', Infinity);
   const barWidth = width / bars.length;
   const tickWidth = Math.max(...bars.map(bar => bar.tick.length)) * TICK_CHAR_WIDTH;
   const tickStep = Math.max(1, Math.ceil(tickWidth / barWidth));
@@ -36,7 +37,7 @@ export function BarChart({ label, bars, height }: Props): ReactNode {
       accessible
       role="img"
       aria-label={[label, ...spoken].join('. ')}
-      onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width || width)}
+      onLayout={measureWidth}
       style={styles.chart}
     >
       {bars.map(({ name, tick, count }, index) => (

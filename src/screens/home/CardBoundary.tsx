@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Button } from '../shared/components/Button';
 import { ErrorBoundary } from '../shared/components/ErrorBoundary';
 import { Notice } from '../shared/components/Notice';
+import { RetryButton } from '../shared/components/RetryButton';
 import { useWording } from '../shared/hooks/useWording';
 
 /** A card that breaks must not take a warning off the screen with it. */
@@ -12,7 +12,7 @@ export function CardBoundary({
   const { t } = useWording();
   const notice = (retry: () => void): ReactNode => (
     <Notice icon="alert-circle-outline" look="sky" title={t(`home:broken.${card}`)}>
-      <Button look="text" label={t('common:retry')} onPress={retry} />
+      <RetryButton onRetry={retry} />
     </Notice>
   );
   return <ErrorBoundary fallback={notice}>{children}</ErrorBoundary>;

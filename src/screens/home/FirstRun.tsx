@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { ANY_OUTBREAK } from '../../utils/tornadoes/tornadoQuery';
 import { Button } from '../shared/components/Button';
 import { Row } from '../shared/components/Row';
 import { SafetyNotice } from '../shared/components/SafetyNotice';
@@ -34,7 +35,9 @@ export function FirstRun(): ReactNode {
           <Button
             look="text"
             label={t('home:firstRun.allOutbreaks')}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Explorer', params: { outbreak: 'all' } })}
+            onPress={() =>
+              navigation.navigate('Tabs', { screen: 'Explorer', params: { outbreak: ANY_OUTBREAK } })
+            }
           />
         </SectionLabel>
         <FamousOutbreaks limit={3} />

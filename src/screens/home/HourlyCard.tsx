@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { joinFacts } from '../../utils/i18n/wording';
 import type { Locality } from '../../utils/places/place';
 import { MINUTE_MS } from '../../utils/time/durations';
-import { fetchedOf } from '../../utils/time/reading';
+import { lastValue } from '../../utils/time/reading';
 import { isNightAt } from '../../utils/weather/sunAndMoon';
 import type { HourForecast, WeatherSnapshot } from '../../utils/weather/weatherSnapshot';
 import { Card } from '../shared/components/Card';
@@ -54,14 +54,14 @@ export function HourlyCard({
 }): ReactNode {
   const { t, format } = useWording();
   const nowMs = useNow(MINUTE_MS);
-  const weather = fetchedOf(reading.state)?.value;
+  const weather = lastValue(reading.state);
   // Only current weather may be called "Now". Old weather has a notice of its own.
   const isFresh = reading.state.status === 'fresh';
   if (!weather?.hourly.length) {
     return (
       isFresh && (
         <Notice icon="alert-circle-outline" look="sky" title={t('home:noHours')}>
-          <RetryButton reading={reading} />
+          <RetryButton onRetry={reading.refresh} isBusy={reading.isChecking} />
         </Notice>
       )
     );

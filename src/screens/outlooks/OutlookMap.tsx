@@ -6,7 +6,8 @@ import type { OutlookArea, OutlookProduct } from '../../utils/outlooks/outlook';
 import type { Place } from '../../utils/places/place';
 import { useWording } from '../shared/hooks/useWording';
 import { MapView } from '../shared/map/MapView';
-import type { MapArea, MapMarker } from '../shared/map/protocol';
+import type { MapArea } from '../shared/map/protocol';
+import { placeMarker } from '../shared/places/placeMarker';
 import { useTheme, type Theme } from '../shared/theme/theme';
 import { HATCH_DENSITY } from './hatching';
 
@@ -55,10 +56,7 @@ export function OutlookMap({ product, areas, place: { lat, lon, name }, covered 
         () => areas?.map((level, index) => toMapArea(level, `${level.kind}-${index}`, theme)),
         [areas, theme],
       )}
-      markers={useMemo(
-        (): MapMarker[] => [{ id: 'place', look: 'place', point: { lat, lon }, label: name }],
-        [lat, lon, name],
-      )}
+      markers={useMemo(() => [placeMarker({ lat, lon, name })], [lat, lon, name])}
       buttons={['recentre']}
       covered={covered}
       style={StyleSheet.absoluteFill}

@@ -1,15 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { outlookFeed } from '../../api/feeds/outlookFeed';
 import { productFor } from '../../utils/outlooks/outlook';
 import type { Place } from '../../utils/places/place';
-import { fetchedOf } from '../../utils/time/reading';
+import { lastValue } from '../../utils/time/reading';
 import { Fill } from '../shared/components/Fill';
 import { Panel } from '../shared/components/Panel';
 import { ReadingView } from '../shared/components/ReadingView';
 import { useFeed } from '../shared/hooks/useFeed';
+import { useMeasured } from '../shared/hooks/useMeasured';
 import { useWording } from '../shared/hooks/useWording';
 import { PlaceNotice } from '../shared/places/PlaceNotice';
 import { spacing } from '../shared/theme/theme';
@@ -23,19 +24,16 @@ export function OutlookView({ place, choice, onChoose }: PickerProps & { place: 
   const insets = useSafeAreaInsets();
   const product = productFor(choice.day, choice.layer);
   const reading = useFeed(outlookFeed, product, useIsFocused());
-  const outlook = fetchedOf(reading.state)?.value;
-  const [top, setTop] = useState(0);
-  const [bottom, setBottom] = useState(0);
+  const outlook = lastValue(reading.state);
+  const [top, measureTop] = useMeasured('height');
+  const [bottom, measureBottom] = useMeasured('height');
   return (
     <Fill style={styles.screen}>
       <OutlookMap product={product} areas={outlook?.areas} place={place} covered={{ top, bottom }} />
-      <View
-        onLayout={event => setTop(event.nativeEvent.layout.height)}
-        style={[styles.picker, { paddingTop: insets.top }]}
-      >
+      <View onLayout={measureTop} style={[styles.picker, { paddingTop: insets.top }]}>
         <OutlookPicker choice={choice} onChoose={onChoose} />
       </View>
-      <Panel onLayout={event => setBottom(event.nativeEvent.layout.height)} style={styles.panel}>
+      <Panel onLayout={measureBottom} style={styles.panel}>
         <ScrollView
           tabIndex={0}
           contentContainerStyle={[styles.content, reading.state.status === 'loading' && styles.reserved]}

@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BANDS, HIGHEST_SCORE_IN } from '../../utils/potential/band';
 import { FORECAST_HOURS, forecastHours } from '../../utils/potential/modelHour';
 import type { PotentialScore } from '../../utils/potential/potentialScore';
 import { Card } from '../shared/components/Card';
 import { Text } from '../shared/components/Text';
+import { useMeasured } from '../shared/hooks/useMeasured';
 import { useWording } from '../shared/hooks/useWording';
 import { size, spacing, themedStyles } from '../shared/theme/theme';
 import { HourBar, PLOT_HEIGHT, POINT_HEIGHT } from './HourBar';
@@ -44,12 +45,12 @@ interface Props {
 export function HourChart({ potential, shownMs, onChoose, timeZone }: Props): ReactNode {
   const { t, format } = useWording();
   const styles = useStyles();
-  const [width, setWidth] = useState(Infinity);
+  const [width, measureWidth] = useMeasured('width', Infinity);
   // On a narrow phone the bars need the whole width to stay large enough for a thumb.
   const hasAxis = width >= AXIS_WIDTH + FORECAST_HOURS * size.touchTarget;
   return (
     <Card style={styles.card}>
-      <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <View onLayout={measureWidth}>
         <BandStripes isLabeled={hasAxis} />
         <View
           role="radiogroup"

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { floatingPlate } from '../shared/theme/plates';
 import { spacing, themedStyles } from '../shared/theme/theme';
 import { CompactText } from './CompactText';
 
@@ -21,9 +22,7 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: 3,
     borderRadius: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.floating,
+    ...floatingPlate(colors),
   },
   line: { textAlign: 'center' },
 }));

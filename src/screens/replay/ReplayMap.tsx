@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TornadoRecord } from '../../utils/tornadoes/tornado';
 import { Chip } from '../shared/components/Chip';
+import { useMeasured } from '../shared/hooks/useMeasured';
 import { useReducedMotion } from '../shared/hooks/useReducedMotion';
 import { useWording } from '../shared/hooks/useWording';
 import type { MapButton } from '../shared/map/MapControls';
@@ -43,9 +44,9 @@ export function ReplayMap({
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const isFocused = useIsFocused();
-  const [height, setHeight] = useState(0);
-  const [top, setTop] = useState(0);
-  const [bottom, setBottom] = useState(0);
+  const [height, measureHeight] = useMeasured('height');
+  const [top, measureTop] = useMeasured('height');
+  const [bottom, measureBottom] = useMeasured('height');
   const isFlat = !scene.replay?.flyover;
   const radar = useRadarToggle(isFlat ? mainEvent : null, player);
   const linkedPlace = useLinkedPlace();
@@ -55,7 +56,7 @@ export function ReplayMap({
   return (
     <ThemeProvider scheme={isFlat ? scheme : 'dark'}>
       {!isFlat && isFocused && <StatusBar barStyle="light-content" />}
-      <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.underPanel}>
+      <View onLayout={measureHeight} style={styles.underPanel}>
         <MapView
           {...scene}
           {...radar.mapProps}
@@ -68,10 +69,7 @@ export function ReplayMap({
           onPress={onPress}
           style={StyleSheet.absoluteFill}
         />
-        <View
-          onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
-          style={[styles.header, { paddingTop: insets.top + spacing.sm }]}
-        >
+        <View onLayout={measureTop} style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
           {children}
         </View>
         {radar.isOffered && (
@@ -79,7 +77,7 @@ export function ReplayMap({
             <Chip label={t('replay:radar.toggle')} isSelected={radar.isOn} onPress={radar.toggle} />
           </View>
         )}
-        <View onLayout={({ nativeEvent }) => setBottom(nativeEvent.layout.height)} style={styles.footer}>
+        <View onLayout={measureBottom} style={styles.footer}>
           <Captions lines={[...linkedPlace.notes, ...radar.notes, ...notes, t('replay:caption')]} />
         </View>
       </View>

@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { boundsAround } from '../../utils/geo/bounds';
 import { placeLabel, type Place } from '../../utils/places/place';
-import { fetchedOf } from '../../utils/time/reading';
+import { lastValue } from '../../utils/time/reading';
 import { AlertBanner } from '../shared/alerts/AlertBanner';
 import { Fill } from '../shared/components/Fill';
 import { ScreenHeader } from '../shared/components/ScreenHeader';
+import { useMeasured } from '../shared/hooks/useMeasured';
 import { useWording } from '../shared/hooks/useWording';
 import { MapView } from '../shared/map/MapView';
 import type { MapScene } from '../shared/map/protocol';
+import { placeMarker } from '../shared/places/placeMarker';
 import { readableColumn, spacing } from '../shared/theme/theme';
 import { ItemSheet } from './ItemSheet';
 import { LayerSheet } from './LayerSheet';
@@ -27,10 +29,7 @@ function sceneOf(items: StormItem[], place: Place): MapScene {
   return {
     frame: boundsAround(place, VIEW_RADIUS_KM),
     areas: inDrawOrder.flatMap(({ area }) => area ?? []),
-    markers: [
-      ...inDrawOrder.flatMap(({ marker }) => marker ?? []),
-      { id: place.id, point: place, look: 'place', label: place.name },
-    ],
+    markers: [...inDrawOrder.flatMap(({ marker }) => marker ?? []), placeMarker(place)],
   };
 }
 
@@ -38,8 +37,8 @@ export function StormMap({ place }: { place: Place }): ReactNode {
   const { t } = useWording();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const [top, setTop] = useState(0);
-  const [bottom, setBottom] = useState(0);
+  const [top, measureTop] = useMeasured('height');
+  const [bottom, measureBottom] = useMeasured('height');
   const [openLayer, setOpenLayer] = useState<StormLayer | null>(null);
   const [openItem, setOpenItem] = useState<StormItem | null>(null);
 
@@ -47,7 +46,7 @@ export function StormMap({ place }: { place: Place }): ReactNode {
   const layers = useStormLayers(place);
   const { warnings, discussions, reports } = layers;
   const items = useMemo(
-    () => [warnings.state, discussions.state, reports.state].flatMap(state => fetchedOf(state)?.value ?? []),
+    () => [warnings.state, discussions.state, reports.state].flatMap(state => lastValue(state) ?? []),
     [warnings.state, discussions.state, reports.state],
   );
 
@@ -69,10 +68,7 @@ export function StormMap({ place }: { place: Place }): ReactNode {
         onPress={({ ids }) => open(ids.flatMap(id => items.filter(item => item.id === id))[0])}
         style={StyleSheet.absoluteFill}
       />
-      <View
-        onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
-        style={[styles.header, { paddingTop: insets.top }]}
-      >
+      <View onLayout={measureTop} style={[styles.header, { paddingTop: insets.top }]}>
         <ScreenHeader title={t('stormMap:title')} subtitle={placeLabel(place)} />
         <View style={styles.banners}>
           <AlertBanner place={place} />
@@ -83,7 +79,7 @@ export function StormMap({ place }: { place: Place }): ReactNode {
         layers={layers}
         timeZone={place.timeZone}
         onOpen={setOpenLayer}
-        onHeight={setBottom}
+        onLayout={measureBottom}
       />
       {openLayer && (
         <LayerSheet

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
 import { Notice } from '../shared/components/Notice';
 import { Panel } from '../shared/components/Panel';
 import { ReadingView } from '../shared/components/ReadingView';
@@ -18,13 +18,13 @@ interface Props {
   layers: StormLayers;
   timeZone: string;
   onOpen: (layer: StormLayer) => void;
-  onHeight: (height: number) => void;
+  onLayout: ViewProps['onLayout'];
 }
 
-export function StormPanel({ radar, layers, timeZone, onOpen, onHeight }: Props): ReactNode {
+export function StormPanel({ radar, layers, timeZone, onOpen, onLayout }: Props): ReactNode {
   const { t } = useWording();
   return (
-    <Panel onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)} style={styles.panel}>
+    <Panel onLayout={onLayout} style={styles.panel}>
       <ScrollView contentContainerStyle={styles.content}>
         <ReadingView
           reading={radar.reading}

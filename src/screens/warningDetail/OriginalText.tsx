@@ -51,7 +51,7 @@ export function OriginalText({
         }
       </ReadingView>
       <Text variant="caption" color="textSecondary" style={styles.credit}>
-        {t('warnings:detail.credit')}
+        {t('sources:credit.warnings.name')}
       </Text>
     </>
   );

@@ -52,7 +52,7 @@ export function WarningSummary({ warning, warnings, timeZone }: Props): ReactNod
             <Row style={styles.stamp}>
               <Tag
                 look="stamp"
-                label={t(`warnings:tag.${tag}`)}
+                label={t(`alerts:tag.${tag}`)}
                 fill={WARNING_LOOKS[tag].badge}
                 ink={WARNING_LOOKS[tag].onBadge}
               />

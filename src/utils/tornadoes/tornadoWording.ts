@@ -28,7 +28,7 @@ export function outbreakDays({ t, format }: Wording, { startDate, endDate }: Out
   if (startDate === endDate) return first;
   const end = new Date(endDate);
   const isSameMonth = new Date(startDate).getUTCMonth() === end.getUTCMonth();
-  return t('story:dayRange', {
+  return t('explorer:dates.range', {
     first,
     last: isSameMonth ? end.getUTCDate() : format.day(endDate, 'monthDay'),
   });

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '../../../store/hooks';
 import { selectShownPlace } from '../../../store/places/placeSelectors';
 import { ANY_OUTBREAK } from '../../../utils/tornadoes/tornadoQuery';
 import { Segmented } from '../../shared/components/Segmented';
+import { useMeasured } from '../../shared/hooks/useMeasured';
 import { useWording } from '../../shared/hooks/useWording';
 import { spacing, themedStyles } from '../../shared/theme/theme';
 import { centredOn, type ExplorerParams, type ParamsProps } from '../explorerParams';
@@ -30,7 +31,7 @@ export function ModeSwitch({
   const navigation = useNavigation();
   const hasPlace = useAppSelector(state => selectShownPlace(state) !== null);
   const { fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(Infinity);
+  const [width, measureWidth] = useMeasured('width', Infinity);
   const labels = width < WIDTH_FOR_FULL_LABELS * fontScale ? 'shortMode' : 'mode';
   const enter: Record<Mode, () => void> = {
     near: () => {
@@ -41,7 +42,7 @@ export function ModeSwitch({
     outbreaks: () => onChange({ outbreak: ANY_OUTBREAK }),
   };
   return (
-    <View onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width || width)}>
+    <View onLayout={measureWidth}>
       <Segmented
         options={MODES}
         value={modeOf(params)}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { RunningTotals } from '../../../utils/replay/outbreakProgress';
 import { Row } from '../../shared/components/Row';
 import { useWording } from '../../shared/hooks/useWording';
+import { floatingPlate } from '../../shared/theme/plates';
 import { radius, spacing, themedStyles } from '../../shared/theme/theme';
 import { CompactText } from '../CompactText';
 
@@ -29,9 +30,7 @@ const useStyles = themedStyles(({ colors }) => ({
   strip: {
     padding: spacing.xs,
     borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.floating,
+    ...floatingPlate(colors),
   },
   total: { flex: 1, alignItems: 'center' },
   figure: { fontVariant: ['tabular-nums'] },

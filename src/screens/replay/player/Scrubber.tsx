@@ -1,7 +1,8 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useMeasured } from '../../shared/hooks/useMeasured';
 import { useWording } from '../../shared/hooks/useWording';
 import { radius, spacing, themedStyles } from '../../shared/theme/theme';
 import { sliderProps } from './sliderProps';
@@ -23,7 +24,7 @@ interface Props {
 export function Scrubber({ player, spokenValue, marks, children }: PropsWithChildren<Props>): ReactNode {
   const { t } = useWording();
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  const [width, measureWidth] = useMeasured('width');
   const playhead = useGlidingPlayhead(player);
   const atPlayhead = useAnimatedStyle(() => ({ transform: [{ translateX: playhead.get() * width }] }));
 
@@ -42,7 +43,7 @@ export function Scrubber({ player, spokenValue, marks, children }: PropsWithChil
         {...sliderProps(player.fraction, player.skip)}
         aria-label={t('replay:timeline')}
         aria-valuetext={spokenValue}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={measureWidth}
         style={styles.target}
       >
         <View style={styles.track}>

@@ -8,6 +8,7 @@ import { Icon } from '../../shared/components/Icon';
 import { Touchable } from '../../shared/components/Touchable';
 import type { LiveReading } from '../../shared/hooks/useFeed';
 import { useWording } from '../../shared/hooks/useWording';
+import { floatingPlate } from '../../shared/theme/plates';
 import { radius, size, spacing, themedStyles } from '../../shared/theme/theme';
 import { WARNING_LOOKS } from '../../shared/warnings/warningLooks';
 import { CompactText } from '../CompactText';
@@ -89,5 +90,5 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingRight: spacing.xs,
     borderRadius: radius.control,
   },
-  quiet: { backgroundColor: colors.floating, borderWidth: 1, borderColor: colors.divider },
+  quiet: floatingPlate(colors),
 }));

@@ -8,6 +8,7 @@ import { SectionLabel } from '../../shared/components/SectionLabel';
 import { Touchable } from '../../shared/components/Touchable';
 import type { LiveReading } from '../../shared/hooks/useFeed';
 import { useWording } from '../../shared/hooks/useWording';
+import { floatingPlate } from '../../shared/theme/plates';
 import { radius, spacing, themedStyles } from '../../shared/theme/theme';
 import { WarningsView } from '../../shared/warnings/WarningsView';
 import { CompactText } from '../CompactText';
@@ -82,8 +83,6 @@ const useStyles = themedStyles(({ colors }) => ({
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.floating,
+    ...floatingPlate(colors),
   },
 }));

@@ -5,6 +5,7 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useWording } from '../hooks/useWording';
+import { skyPlate } from '../theme/plates';
 import { radius, spacing, themedStyles, useTheme } from '../theme/theme';
 import { alertStatus } from './alertStatus';
 import { useAlerts } from './useAlerts';
@@ -38,8 +39,6 @@ const useStyles = themedStyles(({ colors }) => ({
     gap: spacing.xs + 2,
     paddingHorizontal: spacing.md,
     borderRadius: radius.pill,
-    borderWidth: 1,
-    borderColor: colors.skyCardBorder,
-    backgroundColor: colors.skyCard,
+    ...skyPlate(colors),
   },
 }));

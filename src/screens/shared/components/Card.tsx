@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Card as PaperCard } from 'react-native-paper';
+import { skyPlate } from '../theme/plates';
 import { radius, spacing, themedStyles } from '../theme/theme';
 import { Touchable } from './Touchable';
 
@@ -29,6 +30,6 @@ export function Card({ children, look = 'surface', onPress, label, style, testID
 const useStyles = themedStyles(({ colors }) => ({
   card: { borderRadius: radius.card },
   surface: { backgroundColor: colors.surface },
-  sky: { backgroundColor: colors.skyCard, borderWidth: 1, borderColor: colors.skyCardBorder },
+  sky: skyPlate(colors),
   content: { padding: spacing.cardPadding, borderRadius: radius.card, overflow: 'hidden' },
 }));

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { floatingPlate } from '../theme/plates';
 import { radius, themedStyles } from '../theme/theme';
 import type { Color } from '../theme/useColor';
 import { Icon, type IconName } from './Icon';
@@ -35,5 +36,5 @@ export function IconButton({
 
 const useStyles = themedStyles(({ colors }) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-  floating: { backgroundColor: colors.floating, borderWidth: 1, borderColor: colors.divider },
+  floating: floatingPlate(colors),
 }));

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { skyPlate } from '../theme/plates';
 import { radius, size, spacing, themedStyles } from '../theme/theme';
 import type { Color } from '../theme/useColor';
 import { Fill } from './Fill';
@@ -47,5 +48,5 @@ const useStyles = themedStyles(({ colors }) => ({
   words: { paddingVertical: spacing.sm + 2 },
   neutral: { backgroundColor: colors.surfaceRaised },
   accent: { backgroundColor: colors.accentContainer },
-  sky: { backgroundColor: colors.skyCard, borderWidth: 1, borderColor: colors.skyCardBorder },
+  sky: skyPlate(colors),
 }));

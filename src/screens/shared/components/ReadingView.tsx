@@ -59,7 +59,9 @@ export function ReadingView<Value>({
           title={failureTitle}
           detail={joinFacts(t(`common:failure.${failure.kind}`), lastChecked)}
         >
-          {failure.kind !== 'notCovered' && <RetryButton reading={reading} />}
+          {failure.kind !== 'notCovered' && (
+            <RetryButton onRetry={reading.refresh} isBusy={reading.isChecking} />
+          )}
         </Notice>
       )}
       {fetched && children?.(fetched.value)}

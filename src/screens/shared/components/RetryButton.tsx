@@ -1,13 +1,8 @@
 import type { ReactNode } from 'react';
-import type { LiveReading } from '../hooks/useFeed';
 import { useWording } from '../hooks/useWording';
 import { Button } from './Button';
 
-export function RetryButton({
-  reading: { isChecking, refresh },
-}: {
-  reading: LiveReading<unknown>;
-}): ReactNode {
+export function RetryButton({ onRetry, isBusy }: { onRetry: () => unknown; isBusy?: boolean }): ReactNode {
   const { t } = useWording();
-  return <Button look="text" label={t('common:retry')} isBusy={isChecking} onPress={() => void refresh()} />;
+  return <Button look="text" label={t('common:retry')} isBusy={isBusy} onPress={() => void onRetry()} />;
 }

@@ -5,6 +5,7 @@ import { selectActivePlace } from '../../../store/places/placeSelectors';
 import { linkedPlaceClosed } from '../../../store/places/placesSlice';
 import { Button } from '../components/Button';
 import { Notice, type NoticeLook } from '../components/Notice';
+import { RetryButton } from '../components/RetryButton';
 import { useWording } from '../hooks/useWording';
 import { useServices } from '../services';
 
@@ -38,7 +39,7 @@ export function PlaceNotice({ look }: { look?: NoticeLook }): ReactNode {
           onPress={() => location.openSettings()}
         />
       ) : (
-        <Button look="text" label={t('common:retry')} onPress={() => void dispatch(followDevice())} />
+        <RetryButton onRetry={() => dispatch(followDevice())} />
       )}
     </Notice>
   );

@@ -43,7 +43,6 @@ export const event = {
   estimatedStart: 'Estimated start',
   startMoved:
     'The recorded position lies far outside its state, so this tornado is shown at the middle of its county.',
-  estimatedEnd: 'Estimated end',
   notOnRecord: 'Not on record',
   hemisphere: {
     north: '{{degrees}}° N',

@@ -15,7 +15,6 @@ export const story = {
   thousands: '{{value}}k',
   hero: '{{tornadoes}} rated\n{{level}} or higher since {{year}}',
   heroNotable: 'Shows $t(tornadoes:notableOnly)',
-  dayRange: '{{first}}–{{last}}',
   coverage: {
     notableTitle: 'Notable tornadoes only',
     notableDetail: 'This copy of Stormwake lacks part of the national records.',

@@ -6,7 +6,6 @@ export const warnings = {
     emergency: 'Tornado Emergency',
   },
   short: { severe: 'Severe', tornado: 'Warning', pds: 'PDS', emergency: 'Emergency' },
-  tag: { pds: 'PDS', emergency: 'Tornado Emergency' },
   meaning: {
     pds: 'Particularly Dangerous Situation: forecasters expected considerable damage.',
     emergency: 'The gravest warning: a severe threat to life, with catastrophic damage.',
@@ -32,6 +31,5 @@ export const warnings = {
     textNotOnRecord: 'The text of this warning is not on record',
     open: 'Open in archive',
     openFailed: 'The browser could not be opened.',
-    credit: 'National Weather Service, via the Iowa Environmental Mesonet (Iowa State University)',
   },
 } as const;

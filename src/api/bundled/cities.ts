@@ -1,5 +1,5 @@
 import { distanceToAreaKm, isInsideArea } from '../../utils/geo/area';
-import { boundsAround } from '../../utils/geo/bounds';
+import { boundsAround, boundsOverlap } from '../../utils/geo/bounds';
 import type { Circle } from '../../utils/geo/circle';
 import { distanceKm } from '../../utils/geo/distance';
 import type { Bounds, Point } from '../../utils/geo/point';
@@ -28,9 +28,6 @@ export interface Cities {
   countriesNear(circle: Circle): Promise<Country[]>;
 }
 
-const overlap = (a: Bounds, b: Bounds): boolean =>
-  a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
-
 export function createCities(assets: Assets): Cities {
   const { read, json } = openFolder(assets, 'cities');
   const readIndex = (): Promise<CityIndex> => json('index');
@@ -47,10 +44,12 @@ export function createCities(assets: Assets): Cities {
   async function rowsWithin(bounds: Bounds): Promise<City[]> {
     const { areas, timeZones } = await readIndex();
     const decode = (text: string): City[] => text.split('\n').map(row => decodeCity(row, timeZones));
-    const pieces = areas.flatMap((area, at) => (overlap(area, bounds) ? [read(`area-${at}`, decode)] : []));
+    const pieces = areas.flatMap((area, at) =>
+      boundsOverlap(area, bounds) ? [read(`area-${at}`, decode)] : [],
+    );
     return (await Promise.all(pieces))
       .flat()
-      .filter(({ lat, lon }) => overlap([lon, lat, lon, lat], bounds))
+      .filter(({ lat, lon }) => boundsOverlap([lon, lat, lon, lat], bounds))
       .sort((a, b) => (b.population ?? 0) - (a.population ?? 0));
   }
 

@@ -15,3 +15,8 @@ export class SourceError extends Error {
 export function toFailure(error: unknown): SourceFailure {
   return error instanceof SourceError ? error.failure : { kind: 'malformed', detail: String(error) };
 }
+
+export function isRefusal(error: unknown, statuses: number[]): boolean {
+  const failure = toFailure(error);
+  return failure.kind === 'refused' && statuses.includes(failure.status);
+}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Alert } from '../../utils/alerts/alert';
+import { senderOf } from '../../utils/alerts/alertWording';
 import { useClockSelector } from '../shared/hooks/useClockSelector';
 import { ListCard } from '../shared/components/ListCard';
 import { ListRow } from '../shared/components/ListRow';
@@ -9,7 +10,8 @@ import { Text } from '../shared/components/Text';
 import { useWording } from '../shared/hooks/useWording';
 
 export function AlertFacts({ alert, timeZone }: { alert: Alert; timeZone: string }): ReactNode {
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t, format } = wording;
   const hasBegun = useClockSelector(nowMs => nowMs >= (alert.onsetMs ?? 0));
   const hasExpired = useClockSelector(nowMs => nowMs >= (alert.expiresMs ?? Infinity));
   const when = (timeMs: number | null): string =>
@@ -21,7 +23,7 @@ export function AlertFacts({ alert, timeZone }: { alert: Alert; timeZone: string
     [hasBegun ? 'began' : 'starts', when(alert.onsetMs)],
     [hasExpired ? 'expiredAt' : 'expires', when(alert.expiresMs)],
     ['severity', t(`alerts:severity.${alert.severity}`)],
-    ['sender', alert.sender ?? t(`alerts:agency.${alert.source}`)],
+    ['sender', senderOf(wording, alert)],
   ] as const;
   return (
     <>

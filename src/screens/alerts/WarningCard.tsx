@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Alert } from '../../utils/alerts/alert';
-import { instructionOf } from '../../utils/alerts/alertWording';
+import { instructionOf, senderOf } from '../../utils/alerts/alertWording';
 import { WarningOverview } from '../shared/alerts/WarningOverview';
 import { Card } from '../shared/components/Card';
 import { Divider } from '../shared/components/Divider';
@@ -41,7 +41,7 @@ export function WarningCard({ alert, timeZone, onPress }: Props): ReactNode {
             {t('alerts:readWarning')}
           </Text>
           <Text variant="footnote" color="textSecondary" numberOfLines={2} style={styles.sender}>
-            {alert.sender ?? t(`alerts:agency.${alert.source}`)}
+            {senderOf(wording, alert)}
           </Text>
           <Icon name="chevron-right" size={20} />
         </Row>

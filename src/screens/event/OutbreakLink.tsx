@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Divider } from '../shared/components/Divider';
-import { Icon } from '../shared/components/Icon';
 import { ListRow } from '../shared/components/ListRow';
 import { useLoaded } from '../shared/hooks/useLoaded';
 import { useWording } from '../shared/hooks/useWording';
@@ -21,9 +20,8 @@ export function OutbreakLink({ outbreakId }: { outbreakId: string }): ReactNode 
         onPress={() =>
           navigation.navigate('Tabs', { screen: 'Explorer', params: { outbreak: outbreakId } }, { pop: true })
         }
-      >
-        <Icon name="chevron-right" size={20} />
-      </ListRow>
+        hasChevron
+      />
       <Divider />
     </>
   );

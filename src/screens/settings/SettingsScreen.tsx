@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type { TabProps } from '../navigation/routes';
-import { Icon } from '../shared/components/Icon';
 import { ListCard } from '../shared/components/ListCard';
 import { ListRow } from '../shared/components/ListRow';
 import { SafetyNotice } from '../shared/components/SafetyNotice';
@@ -38,9 +37,8 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode 
             title={t('sources:title')}
             detail={t('sources:summary')}
             onPress={() => navigation.navigate('Sources')}
-          >
-            <Icon name="chevron-right" size={20} />
-          </ListRow>
+            hasChevron
+          />
         </ListCard>
       </ScrollColumn>
     </Screen>

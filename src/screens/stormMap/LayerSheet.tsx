@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Place } from '../../utils/places/place';
-import { Icon } from '../shared/components/Icon';
 import { ListRow } from '../shared/components/ListRow';
 import { Loading } from '../shared/components/Loading';
 import { ModalSheet } from '../shared/components/ModalSheet';
@@ -37,9 +36,8 @@ export function LayerSheet({ layer, reading, place, onChoose, onClose }: Props):
       title={item.title}
       detail={item.facts}
       onPress={() => onChoose(item)}
-    >
-      <Icon name="chevron-right" size={20} />
-    </ListRow>
+      hasChevron
+    />
   );
   return (
     <ModalSheet title={t(`stormMap:${layer}.title`)} onClose={onClose}>

@@ -1,6 +1,6 @@
 import { distanceKm } from '../../utils/geo/distance';
 import { dayAndTime } from '../../utils/i18n/dayAndTime';
-import { joinFacts } from '../../utils/i18n/wording';
+import { joinFacts, type Wording } from '../../utils/i18n/wording';
 import type { ReportKind, StormReport } from '../../utils/outlooks/stormReport';
 import { mphToMetresPerSecond } from '../../utils/units/units';
 import type { IconName } from '../shared/components/Icon';
@@ -16,13 +16,10 @@ const LOOKS: Record<ReportKind, { icon: IconName; color: string }> = {
   wind: { icon: 'weather-windy', color: tokens.alertSeverity.minor.textOnDark },
 };
 
-function sizeText(
-  { windMph, hailInches }: StormReport,
-  { wording: { t, format }, isMetric }: ItemContext,
-): string | null {
+function sizeText({ windMph, hailInches }: StormReport, { t, format }: Wording): string | null {
   if (windMph !== null) return format.speed(mphToMetresPerSecond(windMph)).text;
   if (hailInches === null) return null;
-  return isMetric
+  return format.isMetric
     ? t('stormMap:reports.centimeters', { size: format.number(hailInches * CM_PER_INCH, 1) })
     : t('stormMap:reports.inches', { size: format.number(hailInches, 2) });
 }
@@ -35,7 +32,7 @@ function reportItem(report: StormReport, context: ItemContext): StormItem {
   return {
     id,
     icon,
-    title: joinFacts(t(`stormMap:reports.kind.${kind}`), sizeText(report, context)),
+    title: joinFacts(t(`stormMap:reports.kind.${kind}`), sizeText(report, wording)),
     facts: joinFacts(
       dayAndTime(wording, timeMs, nowMs, place.timeZone),
       location,

@@ -22,7 +22,6 @@ export interface StormItem {
 
 export interface ItemContext {
   wording: Wording;
-  isMetric: boolean;
   place: Place;
   nowMs: number;
 }

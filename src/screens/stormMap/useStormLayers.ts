@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { mesoscaleFeed } from '../../api/feeds/mesoscaleFeed';
 import { stormReportsFeed } from '../../api/feeds/stormReportsFeed';
-import { useAppSelector } from '../../store/hooks';
 import { isContiguousUs } from '../../utils/outlooks/contiguousUs';
 import type { Place } from '../../utils/places/place';
 import { MINUTE_MS } from '../../utils/time/durations';
@@ -33,9 +32,8 @@ function useItems<Value>(
 /** What is going on around a place. Each layer has its own reading, so one that fails spares the rest. */
 export function useStormLayers(place: Place): StormLayers {
   const wording = useWording();
-  const isMetric = useAppSelector(state => state.settings.windUnit === 'kmh');
   const nowMs = useNow(MINUTE_MS);
-  const context = useMemo(() => ({ wording, isMetric, place, nowMs }), [wording, isMetric, place, nowMs]);
+  const context = useMemo(() => ({ wording, place, nowMs }), [wording, place, nowMs]);
 
   const spcPlace = isContiguousUs(place) ? place : null;
   const ifCovered = <Value>(reading: LiveReading<Value>): LiveReading<Value> =>

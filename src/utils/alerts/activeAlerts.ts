@@ -3,6 +3,7 @@ import { isTornadoWarning, isWarning, isWatch } from './alertKind';
 
 const firstIf = (isFirst: boolean): number => (isFirst ? 0 : 1);
 
+/** Each key only breaks the ties of those before it. */
 const SORT_KEYS: ((alert: Alert) => number)[] = [
   alert => firstIf(isTornadoWarning(alert)),
   alert => firstIf(alert.tags.includes('emergency')),

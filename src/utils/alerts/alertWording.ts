@@ -52,6 +52,11 @@ export function instructionOf({ t }: Wording, alert: Alert): string[] {
   return reflow(alert.instruction ?? (isTornadoWarning(alert) ? t('alerts:takeCover') : ''));
 }
 
+/** The issuing office, else its agency. */
+export function senderOf({ t }: Wording, { sender, source }: Alert): string {
+  return sender ?? t(`alerts:agency.${source}`);
+}
+
 /** Up to two areas, else the first and a count of the rest. */
 export function areasInBrief({ t }: Wording, { areas }: Alert): string {
   const [first = '', second, ...rest] = areas.split('; ');

@@ -16,3 +16,7 @@ export function boundsOf(positions: Position[]): Bounds {
     [Infinity, Infinity, -Infinity, -Infinity],
   );
 }
+
+export function boundsOverlap(a: Bounds, b: Bounds): boolean {
+  return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+}

@@ -17,6 +17,7 @@ export interface Quantity {
 }
 
 export interface MeasureFormat {
+  isMetric: boolean;
   /** "1,900" */
   number: (value: number, decimals?: number) => string;
   /** "78°" */
@@ -48,6 +49,7 @@ export function createMeasureFormat(t: Translate, { tempUnit, windUnit }: Units)
   }
 
   return {
+    isMetric,
     number,
     temperature: celsius => `${number(tempUnit === 'C' ? celsius : celsiusToFahrenheit(celsius))}°`,
     speed: metresPerSecond => {

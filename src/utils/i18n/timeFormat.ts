@@ -1,3 +1,4 @@
+import { memoize } from '../functions/memoize';
 import { DAY_MS, MINUTE_MS } from '../time/durations';
 import { zoneAbbreviation, zoneRuleAt } from '../time/zones';
 import type { ZoneSpan } from '../time/zoneSpans';
@@ -38,13 +39,15 @@ export interface TimeFormat {
   duration: (durationMs: number) => string;
 }
 
-const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+const formatterFor = memoize(
+  (style: keyof typeof DATE_STYLES) =>
+    new Intl.DateTimeFormat('en-US', { ...DATE_STYLES[style], timeZone: 'UTC' }),
+);
 
 function formatDate(wall: Date, style: DateStyle = 'medium'): string {
   // "Wed" is the only date on a card, so it does without `Intl`.
   if (style === 'weekday') return wall.toUTCString().slice(0, 3);
-  dateFormats[style] ??= new Intl.DateTimeFormat('en-US', { ...DATE_STYLES[style], timeZone: 'UTC' });
-  return dateFormats[style].format(wall);
+  return formatterFor(style).format(wall);
 }
 
 /** Within `zoneSpans` a time is told without `Intl`, whose tables a widget has no memory for. */

@@ -6,6 +6,7 @@ const VILLAGE_POPULATION = 1000;
 
 /** A city's streets reach far from its one point, so it counts as nearer than a village beside it. */
 function pull({ population }: City): number {
+  // The fourth root is our choice: a city of a million counts as about six times nearer.
   return Math.max(population ?? 0, VILLAGE_POPULATION) ** 0.25;
 }
 

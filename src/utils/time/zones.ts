@@ -1,3 +1,4 @@
+import { memoize } from '../functions/memoize';
 import { HOUR_MS, SECOND_MS } from './durations';
 
 interface FrozenZone {
@@ -26,13 +27,10 @@ export interface ZoneRule {
 /** In U.S. English, `Intl` has no name for Newfoundland's time. */
 const MISSING_NAMES: Partial<Record<string, string>> = { 'GMT-3:30': 'NST', 'GMT-2:30': 'NDT' };
 
-const formatters = new Map<string, Intl.DateTimeFormat>();
-
 /** Prints "5/20/2013, 14:56:00 CDT". Making a formatter is slow, so each is kept. */
-function formatterFor(timeZone: string): Intl.DateTimeFormat {
-  let formatter = formatters.get(timeZone);
-  if (formatter === undefined) {
-    formatter = new Intl.DateTimeFormat('en-US', {
+const formatterFor = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', {
       timeZone,
       timeZoneName: 'short',
       hour12: false,
@@ -42,11 +40,8 @@ function formatterFor(timeZone: string): Intl.DateTimeFormat {
       hour: 'numeric',
       minute: 'numeric',
       second: 'numeric',
-    });
-    formatters.set(timeZone, formatter);
-  }
-  return formatter;
-}
+    }),
+);
 
 export function zoneRuleAt(timeMs: number, timeZone: string): ZoneRule {
   const frozen = FROZEN_ZONES[timeZone];

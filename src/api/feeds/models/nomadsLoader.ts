@@ -2,7 +2,7 @@ import { floorToHours, forecastHours, type ModelHour } from '../../../utils/pote
 import { HOUR_MS } from '../../../utils/time/durations';
 import { fetchNomadsHour, type NomadsQuery } from '../../providers/nomads/nomadsClient';
 import { NOMADS_MODELS, type NomadsModelName } from '../../providers/nomads/nomadsModels';
-import { toFailure } from '../../transport/SourceError';
+import { isRefusal } from '../../transport/SourceError';
 import type { Feed, Feeds } from '../feed';
 import { freshValueOrThrow } from '../valueOrThrow';
 import { vicinityKey } from '../vicinity';
@@ -44,8 +44,7 @@ export function nomadsLoader(model: NomadsModelName): ModelLoader {
     try {
       if (knownRunMs >= newestMs) return await read(newestMs);
     } catch (error) {
-      const failure = toFailure(error);
-      if (failure.kind !== 'refused' || !NOT_PUBLISHED_STATUSES.includes(failure.status)) throw error;
+      if (!isRefusal(error, NOT_PUBLISHED_STATUSES)) throw error;
     }
     return read(newestMs - runEveryHours * HOUR_MS);
   }

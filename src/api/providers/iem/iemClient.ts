@@ -1,7 +1,7 @@
 import type { HistoricWarning } from '../../../utils/replay/historicWarning';
 import { searchLegs, searchSpan } from '../../../utils/replay/warnings/warningSearch';
 import type { TornadoEvent } from '../../../utils/tornadoes/tornado';
-import { toFailure } from '../../transport/SourceError';
+import { isRefusal } from '../../transport/SourceError';
 import type { Transport } from '../../transport/transport';
 import { polygonsUrl, textUrl } from './iemAddresses';
 import { polygonRowsSchema, type PolygonRow } from './polygonRows';
@@ -27,8 +27,7 @@ export async function fetchWarningText(
   try {
     return productText(await transport.text(textUrl(warning.productId)), warning);
   } catch (error) {
-    const failure = toFailure(error);
-    if (failure.kind === 'refused' && failure.status === 404) return null;
+    if (isRefusal(error, [404])) return null;
     throw error;
   }
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../components/Card';
-import { Icon } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
 import { useWording } from '../hooks/useWording';
 
@@ -17,9 +16,8 @@ export function StormMapLink({ look }: { look?: 'sky' }): ReactNode {
         title={t('alerts:stormMap.title')}
         detail={t('alerts:stormMap.detail')}
         onPress={() => navigation.navigate('StormMap', undefined, { pop: true })}
-      >
-        <Icon name="chevron-right" size={20} />
-      </ListRow>
+        hasChevron
+      />
     </Card>
   );
 }

@@ -14,12 +14,23 @@ interface Props {
   /** For the icon and the title. */
   color?: Color;
   onPress?: () => void;
+  /** Adds a chevron: a press opens another screen. */
+  hasChevron?: boolean;
   testID?: string;
   /** Shown at the far end. */
   children?: ReactNode;
 }
 
-export function ListRow({ title, detail, icon, color, onPress, testID, children }: Props): ReactNode {
+export function ListRow({
+  title,
+  detail,
+  icon,
+  color,
+  onPress,
+  hasChevron = false,
+  testID,
+  children,
+}: Props): ReactNode {
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} testID={testID} style={styles.row}>
@@ -33,6 +44,7 @@ export function ListRow({ title, detail, icon, color, onPress, testID, children 
         )}
       </Fill>
       {children}
+      {hasChevron && <Icon name="chevron-right" size={20} />}
     </Container>
   );
 }

@@ -1,7 +1,7 @@
+import { memoize } from '../../functions/memoize';
 import type { Circle } from '../../geo/circle';
 import { distanceToPathKm } from '../../geo/distance';
 import type { TornadoQuery } from '../tornadoQuery';
-import { memoize } from './memoize';
 import type { Shard } from './readShard';
 import type { Cells, TrackedTornado } from './row';
 import { selectRows } from './selectRows';

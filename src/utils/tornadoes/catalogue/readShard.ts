@@ -1,7 +1,7 @@
+import { memoize } from '../../functions/memoize';
 import { decodePath } from '../../geo/pathCodec';
 import type { Bounds, Position } from '../../geo/point';
 import { ROWS_PER_BLOCK, SEPARATOR, type ShardEntry } from './layout';
-import { memoize } from './memoize';
 import { readColumn } from './readColumn';
 import { COLUMNS, fromRow, type Cells, type TrackedTornado } from './row';
 

@@ -8,6 +8,7 @@ import type { Passage } from '../../utils/replay/passage';
 import { progressAt } from '../../utils/replay/span';
 import { leadTime } from '../../utils/replay/warnings/leadTime';
 import { townBounds, townsAlong } from '../../utils/replay/warnings/townsAlong';
+import { distanceAway } from '../../utils/tornadoes/tornadoWording';
 import { Divider } from '../shared/components/Divider';
 import { Icon } from '../shared/components/Icon';
 import { ListRow } from '../shared/components/ListRow';
@@ -26,7 +27,8 @@ interface Props {
 }
 
 export function TownList({ eventId, passage, warnings }: Props): ReactNode {
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t, format } = wording;
   const navigation = useNavigation();
   const { cities } = useServices();
   const towns = useLoaded(
@@ -48,10 +50,7 @@ export function TownList({ eventId, passage, warnings }: Props): ReactNode {
               <ListRow
                 testID="town-row"
                 title={placeLabel(town)}
-                detail={joinFacts(
-                  format.zonedTime(timeMs, town.timeZone),
-                  t('event:lead.away', { distance: format.distance(distanceKm, 1).text }),
-                )}
+                detail={joinFacts(format.zonedTime(timeMs, town.timeZone), distanceAway(wording, distanceKm))}
                 onPress={() =>
                   navigation.navigate('Replay', { id: eventId, mode: '2d', t: progressAt(passage, timeMs) })
                 }

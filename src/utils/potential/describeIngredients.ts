@@ -1,3 +1,4 @@
+import { gapDistance } from '../i18n/gapDistance';
 import type { Wording } from '../i18n/wording';
 import { MINUTE_MS } from '../time/durations';
 import type { AirIngredient } from './airIngredients';
@@ -65,7 +66,8 @@ function describeLift(environment: Environment, { t }: Wording): Description {
   }
 }
 
-function describeReports(reports: NearbyReport[], { t, format }: Wording): Description {
+function describeReports(reports: NearbyReport[], wording: Wording): Description {
+  const { t, format } = wording;
   const counted = weighReports(reports);
   const [weightiest] = counted;
   if (weightiest === undefined) {
@@ -77,7 +79,7 @@ function describeReports(reports: NearbyReport[], { t, format }: Wording): Descr
     value: String(counted.filter(report => report.kind === kind).length),
     unit: t(`potential:reports.unit.${kind}`),
     text: t(`potential:reports.${kind}`, {
-      distance: format.distance(km).text,
+      distance: gapDistance(wording, km).text,
       age: format.duration(Math.max(minutesAgo, 1) * MINUTE_MS),
     }),
   };

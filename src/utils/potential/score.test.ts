@@ -132,6 +132,7 @@ test.each([
     { reports: [{ kind: 'hail', km: 95, minutesAgo: 25 }] },
     'Hail was reported 59 mi away, 25 min earlier.',
   ],
+  ['reports', { reports: [{ kind: 'tornado', km: 0.5, minutesAgo: 5 }] }, /reported 0\.3 mi away/],
 ])('the sentence on %s with %j names what decides it', (key, changes, sentence) => {
   const scored = { environment: { ...primed, ...changes }, ...scoreWith(changes), expectsReports: true };
   const ingredient = describeIngredients(scored, testWording()).find(candidate => candidate.key === key);

@@ -10,6 +10,7 @@ export const common = {
   expand: 'Expand',
   collapse: 'Collapse',
   goHome: 'Go to Home',
+  browserFailed: 'The browser could not be opened.',
   cachedAt: 'cached at {{time}}',
   lastChecked: 'last checked at {{time}}',
   country: { US: 'U.S.', CA: 'Canada' },

@@ -87,7 +87,6 @@ export const event = {
     atTouchdown: 'Estimated for the touchdown point',
     share: '{{percent}}% of the path was under a tornado warning when the tornado arrived',
     towns: 'Towns along the path',
-    away: '{{distance}} away',
     estimates:
       'Arrival and lead times are estimates, for the nearest point of the path at a steady speed. Tap a town to replay that moment.',
   },

@@ -30,6 +30,5 @@ export const warnings = {
     textNotLoaded: 'Text not loaded',
     textNotOnRecord: 'The text of this warning is not on record',
     open: 'Open in archive',
-    openFailed: 'The browser could not be opened.',
   },
 } as const;

@@ -12,19 +12,30 @@ const DEVICES = {
   'large-text': { width: 390, height: 844, textScale: 1.4 },
 };
 
-/** Time for a map to draw its labels and a sky to fade in. */
-const REPAINT_MS = 1200;
+/** Time for a change of theme to reach the map, and for its labels to fade in. */
+const REPAINT_MS = 500;
+
+async function repaint(page: Page): Promise<void> {
+  await page.waitForTimeout(REPAINT_MS);
+  // A map on a covered screen does not draw.
+  for (const iframe of await page.locator('iframe:not([aria-hidden="true"] iframe)').elementHandles()) {
+    await (await iframe.contentFrame())?.waitForFunction(() => window.mapPage.map.loaded());
+    await page.waitForTimeout(REPAINT_MS);
+  }
+}
 
 /** A browser has no text size setting, so this does to each text what a phone's would. */
 function enlargeText(page: Page, scale: number): Promise<void> {
-  return page.locator('main [dir="auto"]:not([aria-hidden])').evaluateAll((texts: HTMLElement[], wanted) => {
-    for (const text of texts) {
-      const { fontSize, lineHeight } = getComputedStyle(text);
-      const factor = parseFloat(fontSize) >= 28 ? Math.min(wanted, 1.2) : wanted;
-      text.style.fontSize = `calc(${fontSize} * ${factor})`;
-      text.style.lineHeight = `calc(${lineHeight} * ${factor})`;
-    }
-  }, scale);
+  return page
+    .locator('main [dir="auto"]:not([aria-hidden], [role="tablist"] *)')
+    .evaluateAll((texts: HTMLElement[], wanted) => {
+      for (const text of texts) {
+        const { fontSize, lineHeight } = getComputedStyle(text);
+        const factor = parseFloat(fontSize) >= 28 ? Math.min(wanted, 1.2) : wanted;
+        text.style.fontSize = `calc(${fontSize} * ${factor})`;
+        text.style.lineHeight = `calc(${lineHeight} * ${factor})`;
+      }
+    }, scale);
 }
 
 async function main(): Promise<void> {
@@ -47,7 +58,7 @@ async function main(): Promise<void> {
       for (const colorScheme of ['light', 'dark'] as const) {
         const path = `out/screenshots/${values.device}/${name}-${colorScheme}.png`;
         await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(REPAINT_MS);
+        await repaint(page);
         await page.screenshot({ path });
         console.log(path);
       }

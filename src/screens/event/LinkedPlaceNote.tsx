@@ -6,10 +6,12 @@ import { tornadoPath } from '../../utils/tornadoes/tornadoPath';
 import { Notice } from '../shared/components/Notice';
 import { useWording } from '../shared/hooks/useWording';
 
+const PATH_ACCURACY_KM = 0.1;
+
 export function LinkedPlaceNote({ event, place }: { event: TornadoEvent; place: Place }): ReactNode {
   const { t, format } = useWording();
   const path = tornadoPath(event);
-  const distance = format.distance(distanceToPathKm(place, path), 1).text;
+  const distance = format.distance(Math.max(distanceToPathKm(place, path), PATH_ACCURACY_KM), 1).text;
   return (
     <Notice
       look="accent"

@@ -2,6 +2,7 @@ import type { Wording } from '../../utils/i18n/wording';
 import { recordedGroundTimeMs } from '../../utils/replay/groundTime';
 import { MINUTE_MS, SECOND_MS } from '../../utils/time/durations';
 import type { TornadoRecord } from '../../utils/tornadoes/tornado';
+import { pathLength } from '../../utils/tornadoes/tornadoWording';
 
 export interface Stat {
   label: string;
@@ -44,7 +45,7 @@ export function eventStats(wording: Wording, record: TornadoRecord): Stat[] {
     figure: amount === null ? null : show(amount),
   });
   return [
-    stat(t('event:stat.length'), record.lengthKm, km => format.distance(km, km < 0.2 ? 2 : 1)),
+    stat(t('event:stat.length'), record.lengthKm, km => pathLength(wording, km)),
     stat(t('event:stat.width'), record.widthM, format.width),
     stat(t('event:stat.groundTime'), recordedGroundTimeMs(record), groundMs => ({
       value: format.number(groundMs / MINUTE_MS),

@@ -8,6 +8,7 @@ import { deferred } from '../shared/components/deferred';
 import { Fill } from '../shared/components/Fill';
 import { Loading } from '../shared/components/Loading';
 import type { ArchiveSearch } from '../shared/history/useArchiveSearch';
+import { useMeasured } from '../shared/hooks/useMeasured';
 import { useWording } from '../shared/hooks/useWording';
 import { readableColumn, spacing } from '../shared/theme/theme';
 import type { ExplorerParams } from './explorerParams';
@@ -28,8 +29,8 @@ export function ExplorerScreen({ route: { params = {} }, navigation }: TabProps<
   const { search, hasCentre, isNearby, place } = useExplorerSearch(params);
   const [isSearchingCity, setIsSearchingCity] = useState(false);
   // The window is a first guess, so that the rows need not wait for a layout.
-  const [height, setHeight] = useState(useWindowDimensions().height);
-  const [controlsHeight, setControlsHeight] = useState(0);
+  const [height, onLayout] = useMeasured('height', useWindowDimensions().height);
+  const [controlsHeight, onControlsLayout] = useMeasured('height');
   const onChange = useCallback((changes: ExplorerParams) => navigation.setParams(changes), [navigation]);
 
   if (search && namesUnknownOutbreak(search)) return <DeadEnd detail={t('common:link.problem.outbreak')} />;
@@ -37,11 +38,8 @@ export function ExplorerScreen({ route: { params = {} }, navigation }: TabProps<
   const controls = { params, onChange };
   const searchCity = (): void => setIsSearchingCity(true);
   return (
-    <Fill onLayout={({ nativeEvent: { layout } }) => setHeight(layout.height || height)}>
-      <View
-        onLayout={({ nativeEvent: { layout } }) => setControlsHeight(layout.height || controlsHeight)}
-        style={[styles.controls, { paddingTop: top + spacing.sm }]}
-      >
+    <Fill onLayout={onLayout}>
+      <View onLayout={onControlsLayout} style={[styles.controls, { paddingTop: top + spacing.sm }]}>
         <ModeSwitch {...controls} onSearchCity={searchCity} />
         <FilterChips
           {...controls}

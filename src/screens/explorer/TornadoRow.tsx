@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { joinFacts } from '../../utils/i18n/wording';
 import { recordNotes } from '../../utils/tornadoes/recordCoverage';
 import type { TornadoRecord } from '../../utils/tornadoes/tornado';
-import { deathCount, distanceAway, tornadoTitle } from '../../utils/tornadoes/tornadoWording';
+import { deathCount, distanceAway, pathLength, tornadoTitle } from '../../utils/tornadoes/tornadoWording';
 import { Fill } from '../shared/components/Fill';
 import { Icon } from '../shared/components/Icon';
 import { RatingBadge } from '../shared/components/RatingBadge';
@@ -25,7 +25,7 @@ export function TornadoRow({ tornado, distanceKm, isPicked = false }: Props): Re
   const styles = useStyles();
   const navigation = useNavigation();
   const { id, fatalities, lengthKm } = tornado;
-  const length = lengthKm === null ? null : format.distance(lengthKm, lengthKm < 0.1 ? 2 : 1);
+  const length = lengthKm === null ? null : pathLength(wording, lengthKm);
   const notes = joinFacts(
     distanceKm !== undefined && distanceAway(wording, distanceKm),
     ...recordNotes(t, tornado),

@@ -67,7 +67,7 @@ export function CurrentWeather({ state, timeZone }: Props): ReactNode {
             {state.status !== 'fresh' && (
               <Tag
                 icon="cloud-off-outline"
-                fill="skyCard"
+                fill="floating"
                 ink="text"
                 label={t('common:cachedAt', { time: format.time24(state.fetchedAtMs, timeZone) })}
               />

@@ -35,6 +35,8 @@ export function Tabs(): ReactNode {
           <Icon name={ICONS[route.name][focused ? 'focused' : 'resting']} color={color} />
         ),
         tabBarInactiveTintColor: colors.textTertiary,
+        // The bar has a fixed height.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { ...tokens.type.caption, lineHeight: 13, marginTop: -2 },
       })}

@@ -1,4 +1,5 @@
 import type { Translate } from '../i18n/createI18n';
+import type { Quantity } from '../i18n/measureFormat';
 import type { Wording } from '../i18n/wording';
 import type { Outbreak, TornadoRecord } from './tornado';
 
@@ -14,6 +15,11 @@ export function tornadoCount({ t, format }: Wording, count: number): string {
 /** "1 death" */
 export function deathCount({ t, format }: Wording, count: number): string {
   return t('tornadoes:deaths', { count, value: format.number(count) });
+}
+
+/** "13.9 mi". A very short path gets another decimal, so that it does not read as nothing. */
+export function pathLength({ format }: Wording, km: number): Quantity {
+  return format.distance(km, km < 0.1 ? 2 : 1);
 }
 
 /** "2.4 mi away". No path is known well enough to be called 0.0 away. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
+import { RetryButton } from '../components/RetryButton';
 import { Tag } from '../components/Tag';
 import { useWording } from '../hooks/useWording';
 import { readableColumn, spacing } from '../theme/theme';
@@ -25,7 +25,7 @@ export function MapPlaceholder({ phase, onRetry }: Props): ReactNode {
   return (
     <View role="alert" style={styles.problem}>
       <Notice icon="map-marker-off-outline" title={t('map:unavailable')} detail={t(`map:problem.${phase}`)}>
-        <Button look="text" label={t('common:retry')} onPress={onRetry} />
+        <RetryButton onRetry={onRetry} />
       </Notice>
     </View>
   );

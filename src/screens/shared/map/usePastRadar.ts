@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { PAST_RADAR_STEP_MS, pastRadarAddresses } from '../../../api/providers/radar/pastRadar';
+import { floorToStep } from '../../../utils/time/durations';
 import { useServices } from '../services';
 import type { MapRadar, TileStatus } from './protocol';
 
@@ -27,7 +28,7 @@ export function usePastRadar(timeMs: number | null, msPerSecond: number): PastRa
     pastRadarAddresses(pastRadar, frameMs).filter((_, index, all) => !all.slice(0, index).some(isUsable));
 
   const stepMs = Math.max(1, Math.ceil(msPerSecond / PAST_RADAR_STEP_MS)) * PAST_RADAR_STEP_MS;
-  const frameTimeMs = Math.floor(timeMs / stepMs) * stepMs;
+  const frameTimeMs = floorToStep(timeMs, stepMs);
   const current = triedFor(frameTimeMs);
   const shown = current.findIndex(isUsable);
   const frames = [...current, ...triedFor(frameTimeMs + stepMs)];

@@ -24,8 +24,7 @@ export const common = {
   },
   safety: {
     followOfficial: 'Follow official warnings and local emergency guidance.',
-    noNotifications:
-      'Stormwake sends no notifications and will not wake you. Keep your phone’s emergency alerts on.',
+    noNotifications: 'Stormwake sends no notifications and will not wake you. Keep emergency alerts on.',
   },
   noPlace: { title: 'No place chosen', action: 'Choose a place' },
   changePlace: '{{place}}, change place',

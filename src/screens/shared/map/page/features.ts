@@ -2,7 +2,7 @@ import type { Feature, GeoJsonProperties, Geometry } from 'geojson';
 import type { ExpressionSpecification, GeoJSONSourceSpecification } from 'maplibre-gl';
 import type { Polygon, Position } from '../../../../utils/geo/point';
 
-export function feature(geometry: Geometry, properties: GeoJsonProperties = {}): Feature {
+function feature(geometry: Geometry, properties: GeoJsonProperties = {}): Feature {
   return { type: 'Feature', geometry, properties };
 }
 

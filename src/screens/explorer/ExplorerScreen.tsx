@@ -32,11 +32,11 @@ export function ExplorerScreen({ route: { params = {} }, navigation }: TabProps<
   const [height, onLayout] = useMeasured('height', useWindowDimensions().height);
   const [controlsHeight, onControlsLayout] = useMeasured('height');
   const onChange = useCallback((changes: ExplorerParams) => navigation.setParams(changes), [navigation]);
+  const searchCity = useCallback(() => setIsSearchingCity(true), []);
 
   if (search && namesUnknownOutbreak(search)) return <DeadEnd detail={t('common:link.problem.outbreak')} />;
 
   const controls = { params, onChange };
-  const searchCity = (): void => setIsSearchingCity(true);
   return (
     <Fill onLayout={onLayout}>
       <View onLayout={onControlsLayout} style={[styles.controls, { paddingTop: top + spacing.sm }]}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { dateRangeLabel } from '../../../utils/tornadoes/dateRangeLabel';
 import { SEARCH_RADIUS_KM } from '../../../utils/tornadoes/searchRadius';
@@ -20,7 +20,13 @@ interface Props extends ParamsProps {
   onSearchCity: () => void;
 }
 
-export function FilterChips({ params, onChange, hasCentre, outbreak, onSearchCity }: Props): ReactNode {
+export const FilterChips = memo(function FilterChips({
+  params,
+  onChange,
+  hasCentre,
+  outbreak,
+  onSearchCity,
+}: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   return (
@@ -58,7 +64,7 @@ export function FilterChips({ params, onChange, hasCentre, outbreak, onSearchCit
       <CountryChip params={params} onChange={onChange} />
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },

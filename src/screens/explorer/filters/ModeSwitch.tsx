@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '../../../store/hooks';
 import { selectShownPlace } from '../../../store/places/placeSelectors';
@@ -22,7 +22,7 @@ function modeOf({ outbreak, lat }: ExplorerParams): Mode {
   return lat === undefined ? 'near' : 'city';
 }
 
-export function ModeSwitch({
+export const ModeSwitch = memo(function ModeSwitch({
   params,
   onChange,
   onSearchCity,
@@ -52,7 +52,7 @@ export function ModeSwitch({
       />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   floating: { marginHorizontal: spacing.gutter, borderWidth: 1, borderColor: colors.divider },

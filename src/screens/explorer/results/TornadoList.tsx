@@ -17,6 +17,8 @@ import { TornadoRow } from '../TornadoRow';
 
 /** The list keeps a layout for each row it is handed, so it gets more only as it is scrolled. */
 const PAGE_ROWS = 200;
+/** About three rows past each edge. Every one is drawn again when a filter changes. */
+const DRAW_DISTANCE = 180;
 
 interface Props extends SearchProps {
   order: MatchOrder;
@@ -54,6 +56,7 @@ export function TornadoList({ search, order, picked, onChange }: Props): ReactNo
     <FlashList
       key={listKey}
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderRow}
       ListHeaderComponent={
         <>

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Chip as PaperChip } from 'react-native-paper';
+import useLatestCallback from 'use-latest-callback';
 import { radius, size, spacing, themedStyles, tokens, useTheme } from '../theme/theme';
 import { Icon } from './Icon';
 
@@ -14,7 +15,7 @@ interface Props {
   testID?: string;
 }
 
-export function Chip({
+const StyledChip = memo(function StyledChip({
   label,
   onPress,
   isSelected = false,
@@ -47,6 +48,11 @@ export function Chip({
       )}
     </PaperChip>
   );
+});
+
+/** Paper's chip is slow to render and comes by the dozen, so a new `onPress` alone does not redraw it. */
+export function Chip(props: Props): ReactNode {
+  return <StyledChip {...props} onPress={useLatestCallback(props.onPress)} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({

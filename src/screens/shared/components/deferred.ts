@@ -9,11 +9,8 @@ export function deferred<Props extends object>(
   loadComponent: () => Promise<ComponentType<Props>>,
 ): ComponentType<Props> {
   let loaded: ComponentType<Props> | undefined;
-  let loading: Promise<unknown> | undefined;
-  const load = (): Promise<unknown> => (loading ??= loadComponent().then(component => (loaded = component)));
+  const load = async (): Promise<unknown> => (loaded ??= await loadComponent());
   return function Deferred(props) {
-    // The hook would start it only after the first paint.
-    void load();
     useLoaded(load);
     return loaded && createElement(loaded, props);
   };

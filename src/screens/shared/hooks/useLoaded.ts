@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 type Load<T> = () => Promise<T>;
 type Settled<T> = { load: Load<T>; value: T } | { load: Load<T>; error: unknown };
@@ -10,7 +10,8 @@ type Settled<T> = { load: Load<T>; value: T } | { load: Load<T>; error: unknown 
 export function useLoaded<T>(load: Load<T>, { keepsPrevious = false } = {}): T | undefined {
   const [settled, setSettled] = useState<Settled<T>>();
 
-  useEffect(() => {
+  // Before the paint, so that the read runs alongside it.
+  useLayoutEffect(() => {
     let isWanted = true;
     load().then(
       value => isWanted && setSettled({ load, value }),

@@ -17,13 +17,14 @@ export interface Shard extends ShardEntry {
 /** Opens a shard's text. Each block and column is decoded only when it is first asked for. */
 export function readShard(entry: ShardEntry, text: string): Shard {
   const [boundsJson = '', blocksText = '', ...columnLines] = text.split(SEPARATOR.line);
-  const blockTexts = blocksText.split(SEPARATOR.block);
-  const blocks = new Array<string[] | undefined>(blockTexts.length);
+  const blocks = new Array<string[] | undefined>(Math.ceil(entry.rowCount / ROWS_PER_BLOCK));
   const paths = new Array<Position[]>(entry.rowCount);
   const column = memoize((name: keyof Cells) => readColumn(columnLines[COLUMNS.indexOf(name)] ?? ''));
   let blockBounds: Bounds[] | undefined;
+  let blockTexts: string[] | undefined;
 
   function lines(row: number): string {
+    blockTexts ??= blocksText.split(SEPARATOR.block);
     const inBlock = row % ROWS_PER_BLOCK;
     const block = (row - inBlock) / ROWS_PER_BLOCK;
     return (blocks[block] ??= blockTexts[block]?.split(SEPARATOR.row))?.[inBlock] ?? '';

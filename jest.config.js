@@ -24,6 +24,16 @@ const shared = {
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
 };
 
+const logic = {
+  ...shared,
+  displayName: 'logic',
+  testEnvironment: 'node',
+  testMatch: ['**/*.test.ts'],
+  transform: { '\\.[jt]sx?$': './test/transformWithEsbuild.js' },
+  // A global is slow to reach in Jest's sandbox, and the archive's loops use these millions of times.
+  sandboxInjectedGlobals: ['Math', 'Number', 'Object'],
+};
+
 const screensOn = platform => ({
   ...shared,
   displayName: platform,
@@ -37,9 +47,6 @@ const screensOn = platform => ({
 
 module.exports = {
   testTimeout: 60_000,
-  projects: [
-    { ...shared, displayName: 'logic', testEnvironment: 'node', testMatch: ['**/*.test.ts'] },
-    screensOn('ios'),
-    screensOn('android'),
-  ],
+  maxWorkers: '100%',
+  projects: [logic, screensOn('ios'), screensOn('android')],
 };

@@ -2,7 +2,8 @@ import type { LaunchOptions } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first: it has no window frame to draw, so each page opens much sooner. */
+const COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 const MAC_APPS = ['Chromium', 'Google Chrome'].map(
   name => `/Applications/${name}.app/Contents/MacOS/${name}`,
 );
@@ -23,6 +24,8 @@ export function chromiumOptions(): LaunchOptions {
     args: [
       '--use-angle=swiftshader',
       '--enable-unsafe-swiftshader',
+      // Gives the map page a process of its own, as a full browser and a phone's WebView do.
+      '--site-per-process',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
     ],
   };

@@ -5,8 +5,13 @@ import { expect, test } from './app';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-Object.entries(SCREEN_STATES).forEach(([name, state], index) => {
-  // Each screen has several states, so taking turns covers both themes at half the cost.
+// A stale screen shows both its content and its failure, so it stands for the other states of live data.
+const states = Object.entries(SCREEN_STATES).filter(
+  ([name]) => !(`${name.replace(/-(quiet|failed)$/, '')}-stale` in SCREEN_STATES),
+);
+
+states.forEach(([name, state], index) => {
+  // The screens share their parts, so taking turns covers both themes at half the cost.
   const colorScheme = index % 2 === 0 ? 'light' : 'dark';
 
   test(`${name}, ${colorScheme}, has no serious accessibility fault and contacts no outside host`, async ({

@@ -28,6 +28,7 @@ body {
 }
 .phone * {
   scrollbar-width: none;
+  text-rendering: geometricPrecision;
 }
 .scenario-label {
   position: absolute;

@@ -88,6 +88,7 @@ const useStyles = themedStyles(({ colors }) => ({
     minHeight: size.touchTarget,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
+    paddingVertical: spacing.xs,
     borderRadius: radius.control,
   },
   quiet: floatingPlate(colors),

@@ -12,14 +12,24 @@ const DEVICES = {
   'large-text': { width: 390, height: 844, textScale: 1.4 },
 };
 
-/** Time for a change of theme to reach the map, and for its labels to fade in. */
+/** Time for a change of theme to reach the map. */
 const REPAINT_MS = 500;
+/** A map that animates never comes to rest. */
+const MAP_PATIENCE_MS = 8000;
+
+function mapAtRest(patienceMs: number): Promise<void> {
+  return new Promise(resolve => {
+    window.mapPage.map.on('idle', () => resolve());
+    window.mapPage.map.triggerRepaint();
+    setTimeout(resolve, patienceMs);
+  });
+}
 
 async function repaint(page: Page): Promise<void> {
   await page.waitForTimeout(REPAINT_MS);
   // A map on a covered screen does not draw.
   for (const iframe of await page.locator('iframe:not([aria-hidden="true"] iframe)').elementHandles()) {
-    await (await iframe.contentFrame())?.waitForFunction(() => window.mapPage.map.loaded());
+    await (await iframe.contentFrame())?.evaluate(mapAtRest, MAP_PATIENCE_MS);
     await page.waitForTimeout(REPAINT_MS);
   }
 }
